@@ -1,0 +1,19 @@
+export const MAX_NAME_LENGTH = 40;
+
+/** Counts code points, so a character outside the Basic Multilingual Plane counts once. */
+export function getNameLength(name: string): number {
+  return Array.from(name).length;
+}
+
+/** Returns the message for an optional label that is too long after trimming, or null. */
+export function getLabelError(label: string): string | null {
+  const length = getNameLength(label.trim());
+  return length > MAX_NAME_LENGTH
+    ? `Use ${MAX_NAME_LENGTH} characters or fewer. This has ${length}.`
+    : null;
+}
+
+/** Returns the message for a required name that is empty or too long after trimming, or null. */
+export function getNameError(name: string): string | null {
+  return name.trim() === '' ? 'Enter a name.' : getLabelError(name);
+}
