@@ -1,0 +1,130 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { MessageStore } from './messageStore';
+import { createRunPlan, type RunDefinition } from '../domain/run/runPlan';
+import { createRun, type RunState } from '../domain/run/runState';
+import * as transitions from '../domain/run/transitions';
+import type { TimeSource } from '../services/timeSource';
+
+/** What produced the current run state. Everything except `tick` and `restore` is a control. */
+export type RunChangeCause =
+  | 'tick'
+  | 'restore'
+  | 'open'
+  | 'close'
+  | 'start'
+  | 'pause'
+  | 'reset'
+  | 'addTime'
+  | 'skip'
+  | 'correctTime'
+  | 'undo';
+
+export type RunRequest = Omit<RunDefinition, 'id'>;
+
+export interface RunStoreState {
+  run: RunState | null;
+  cause: RunChangeCause;
+  /** Replaces the run with an idle one. */
+  open: (request: RunRequest) => void;
+  close: () => void;
+  tick: () => void;
+  start: () => void;
+  pause: () => void;
+  restart: () => void;
+  reset: () => void;
+  addTime: (deltaMs: number) => void;
+  skipSegment: () => void;
+  skipPhase: () => void;
+  rewindPhase: () => void;
+  jumpToSegment: (segmentIndex: number) => void;
+  correctTime: (displaySec: number) => void;
+}
+
+export type RunStore = StoreApi<RunStoreState>;
+
+interface RunStoreDependencies {
+  timeSource: TimeSource;
+  createId: () => string;
+  messageStore: MessageStore;
+}
+
+type Transition = (run: RunState, nowMs: number) => RunState;
+
+export function createRunStore(
+  { timeSource, createId, messageStore }: RunStoreDependencies,
+  restoredRun: RunState | null,
+): RunStore {
+  /** The run as it would be without the last undoable control. Later controls apply to it too. */
+  let undoRun: RunState | null = null;
+
+  return createStore<RunStoreState>((set, get) => {
+    function applyTransition(cause: RunChangeCause, transition: Transition, nowMs: number): void {
+      const { run } = get();
+      const nextRun = run && transition(run, nowMs);
+      if (nextRun !== run) set({ run: nextRun, cause });
+    }
+
+    /** Publishes the time since the last tick as a tick, so that a control never hides a cue. */
+    function advanceToNow(): number {
+      const nowMs = timeSource.getNowMs();
+      applyTransition('tick', transitions.advanceRun, nowMs);
+      return nowMs;
+    }
+
+    function applyControl(cause: RunChangeCause, transition: Transition): void {
+      const nowMs = advanceToNow();
+      undoRun &&= transition(transitions.advanceRun(undoRun, nowMs), nowMs);
+      applyTransition(cause, transition, nowMs);
+    }
+
+    function applyUndoableControl(cause: RunChangeCause, transition: Transition, text: string) {
+      const nowMs = advanceToNow();
+      const runBefore = get().run;
+      applyTransition(cause, transition, nowMs);
+      if (get().run === runBefore) return;
+      undoRun = runBefore;
+      messageStore.getState().offerUndo(text, undoControl);
+    }
+
+    function undoControl(): void {
+      if (!undoRun) return;
+      const run = transitions.advanceRun(undoRun, timeSource.getNowMs());
+      undoRun = null;
+      set({ run, cause: 'undo' });
+    }
+
+    function replaceRun(cause: RunChangeCause, run: RunState | null): void {
+      if (undoRun) messageStore.getState().dismissUndo();
+      undoRun = null;
+      set({ run, cause });
+    }
+
+    return {
+      run: restoredRun,
+      cause: 'restore',
+      open(request) {
+        const plan = createRunPlan({ ...request, id: createId() });
+        replaceRun('open', createRun(plan, timeSource.getNowMs()));
+      },
+      close: () => replaceRun('close', null),
+      tick: () => void advanceToNow(),
+      start: () => applyControl('start', transitions.startRun),
+      pause: () => applyControl('pause', transitions.pauseRun),
+      restart: () => applyControl('start', transitions.restartRun),
+      addTime: (deltaMs) => applyControl('addTime', (run) => transitions.addTime(run, deltaMs)),
+      correctTime: (displaySec) =>
+        applyControl('correctTime', (run) => transitions.correctTime(run, displaySec)),
+      reset: () => applyUndoableControl('reset', transitions.resetRun, 'Timer reset'),
+      skipSegment: () => applyUndoableControl('skip', transitions.skipSegment, 'Segment skipped'),
+      skipPhase: () => applyUndoableControl('skip', transitions.skipPhase, 'Phase skipped'),
+      rewindPhase: () => applyUndoableControl('skip', transitions.rewindPhase, 'Went back'),
+      jumpToSegment: (segmentIndex) =>
+        applyUndoableControl(
+          'skip',
+          (run) => transitions.jumpToSegment(run, segmentIndex),
+          `Jumped to segment ${segmentIndex + 1}`,
+        ),
+    };
+  });
+}
