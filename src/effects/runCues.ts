@@ -1,0 +1,36 @@
+import { playCue } from './playCue';
+import { getControlCue, getTickCue, type Cue, type CueOptions } from '../domain/run/cues';
+import type { RunState } from '../domain/run/runState';
+import type { AudioOutput } from '../services/audio/audioOutput';
+import type { Unsubscribe } from '../services/emitter';
+import type { Haptics } from '../services/haptics';
+import type { TimeSource } from '../services/timeSource';
+import type { RunStore, RunStoreState } from '../stores/runStore';
+import type { SettingsStore } from '../stores/settingsStore';
+
+/** Returns the cue for one change of the run store, or null. */
+function getChangeCue(
+  previous: RunState | null,
+  { run, cause }: RunStoreState,
+  nowMs: number,
+  options: CueOptions,
+): Cue | null {
+  if (!run || cause === 'restore' || cause === 'undo') return null;
+  // The Scoreboard plays a match's finish cue, because a hold can outlast the timer.
+  if (run.plan.kind === 'match' && run.status === 'finished') return null;
+  return cause === 'tick' && previous
+    ? getTickCue(previous, run, nowMs, options)
+    : getControlCue(previous, run);
+}
+
+/** Plays the cue that a tick or a control makes due. */
+export function startRunCues(
+  services: { audioOutput: AudioOutput; haptics: Haptics; timeSource: TimeSource },
+  { runStore, settingsStore }: { runStore: RunStore; settingsStore: SettingsStore },
+): Unsubscribe {
+  return runStore.subscribe((state, previous) => {
+    const { settings } = settingsStore.getState();
+    const cue = getChangeCue(previous.run, state, services.timeSource.getNowMs(), settings);
+    if (cue) playCue(services, settings, cue);
+  });
+}
