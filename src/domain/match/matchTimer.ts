@@ -1,0 +1,90 @@
+import { getHold } from './hold';
+import type { Match } from './match';
+import { getStage, isTimeUp } from './result';
+import { RULES } from './ruleSets';
+import { getTally } from './tally';
+import type { RunDefinition } from '../run/runPlan';
+import { isRunInProgress, type RunState, type RunStatus } from '../run/runState';
+import { getDisplaySec } from '../run/runTimes';
+import { createSegment } from '../workout/segment';
+
+/** The timer that the Scoreboard shows. */
+export interface MatchTimer {
+  /** True when Points shows a training run in place of its own timer. */
+  isTraining: boolean;
+  status: RunStatus;
+  /** Null when a Points match has no timer. */
+  displaySec: number | null;
+  /** What the timer's button does, or null when it is disabled. */
+  control: 'start' | 'startGoldenScore' | 'pause' | null;
+  /** True when starting would replace a training run in progress, so the user is asked first. */
+  wouldReplaceRun: boolean;
+  canCorrectTime: boolean;
+  canSetMatchSec: boolean;
+}
+
+/** Returns `run` when it is the match's own timer. */
+export function getOwnRun(run: RunState | null): RunState | null {
+  return run?.plan.kind === 'match' ? run : null;
+}
+
+/** Defines a run for the time that is left, or an open stopwatch in golden score. */
+export function createMatchRunRequest(match: Match): Omit<RunDefinition, 'id'> {
+  const { name, fixedWarnSec = null } = RULES[match.ruleSet];
+  const durationSec = match.timerSec || match.matchSec;
+  const segment = getTally(match).isGoldenScore
+    ? createSegment({ id: 'match', mode: 'stopwatch', label: 'Golden score' })
+    : createSegment({ id: 'match', mode: 'countdown', label: 'Match', durationSec });
+  return {
+    name: `${name} match`,
+    kind: 'match',
+    workoutId: null,
+    segments: [segment],
+    fixedWarnSec,
+  };
+}
+
+function getOwnStatus(match: Match, ownRun: RunState | null): RunStatus {
+  if (ownRun) return ownRun.status;
+  if (match.timerSec === null) return 'idle';
+  return isTimeUp(match) ? 'finished' : 'paused';
+}
+
+function getOwnControl(match: Match, status: RunStatus): MatchTimer['control'] {
+  if (status === 'running') return 'pause';
+  // At 0:00 the button controls the hold alone.
+  const hold = status === 'finished' ? getHold(match) : null;
+  if (hold) return hold.event.updatedAt === null ? 'start' : 'pause';
+  const stage = getStage(match);
+  if (stage === 'result' || stage === 'decision' || match.matchSec === null) return null;
+  return stage === 'goldenScorePending' ? 'startGoldenScore' : 'start';
+}
+
+export function getMatchTimer(match: Match, run: RunState | null): MatchTimer {
+  const ownRun = getOwnRun(run);
+  const trainingRun = !ownRun && isRunInProgress(run) ? run : null;
+  if (trainingRun && match.ruleSet === 'points') {
+    return {
+      isTraining: true,
+      status: trainingRun.status,
+      displaySec: getDisplaySec(trainingRun),
+      control: trainingRun.status === 'running' ? 'pause' : 'start',
+      wouldReplaceRun: false,
+      canCorrectTime: false,
+      canSetMatchSec: false,
+    };
+  }
+
+  const status = getOwnStatus(match, ownRun);
+  const control = getOwnControl(match, status);
+  const needsRun = control === 'startGoldenScore' || (control === 'start' && status !== 'finished');
+  return {
+    isTraining: false,
+    status,
+    displaySec: ownRun ? getDisplaySec(ownRun) : (match.timerSec ?? match.matchSec),
+    control,
+    wouldReplaceRun: needsRun && trainingRun !== null,
+    canCorrectTime: status === 'paused' || status === 'finished',
+    canSetMatchSec: status !== 'running' && !getTally(match).isGoldenScore,
+  };
+}
