@@ -30,7 +30,8 @@ const WOOD_MODES: Mode[] = [
   { ratio: 2.76, amplitude: 0.25, decaySec: 0.007 },
 ];
 
-const TRANSIENT_OVERTONE_COUNT = 48;
+const MAX_DAMPED_DECAY_SEC = 0.22;
+const TRANSIENT_OVERTONE_COUNT = 160;
 const TRANSIENT_MIN_HZ = 700;
 const TRANSIENT_MAX_HZ = 6_400;
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
@@ -59,11 +60,19 @@ export function createRingBell(fundamentalHz: number): Overtone[] {
     amplitude: 0.35 * amplitude,
     decaySec,
   }));
-  return [...overtones, ...detunedOvertones, ...createTransient(0.12, 0.012)];
+  return [...overtones, ...detunedOvertones, ...createTransient(0.07, 0.012)];
+}
+
+/** A strike that decays early, so that the next strike on the same bell is heard as separate. */
+export function createDampedRingBell(fundamentalHz: number): Overtone[] {
+  return createRingBell(fundamentalHz).map((overtone) => ({
+    ...overtone,
+    decaySec: Math.min(overtone.decaySec, MAX_DAMPED_DECAY_SEC),
+  }));
 }
 
 export function createChime(fundamentalHz: number): Overtone[] {
-  return [...tuneModes(CHIME_MODES, fundamentalHz), ...createTransient(0.03, 0.004)];
+  return [...tuneModes(CHIME_MODES, fundamentalHz), ...createTransient(0.016, 0.004)];
 }
 
 /** Two boards struck together: two sets of wood modes under a loud impact. */
@@ -71,10 +80,10 @@ export function createClapper(fundamentalHz: number): Overtone[] {
   return [
     ...tuneModes(WOOD_MODES, fundamentalHz),
     ...tuneModes(WOOD_MODES, 1.23 * fundamentalHz),
-    ...createTransient(0.22, 0.02),
+    ...createTransient(0.12, 0.02),
   ];
 }
 
 export function createWoodBlock(fundamentalHz: number): Overtone[] {
-  return [...tuneModes(WOOD_MODES, fundamentalHz), ...createTransient(0.04, 0.003)];
+  return [...tuneModes(WOOD_MODES, fundamentalHz), ...createTransient(0.022, 0.003)];
 }

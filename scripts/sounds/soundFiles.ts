@@ -1,4 +1,10 @@
-import { createChime, createClapper, createRingBell, createWoodBlock } from './instruments';
+import {
+  createChime,
+  createClapper,
+  createDampedRingBell,
+  createRingBell,
+  createWoodBlock,
+} from './instruments';
 import { renderScore, SAMPLE_RATE_HZ, type Score } from './synthesis';
 import { encodeWav } from './wav';
 
@@ -9,8 +15,8 @@ const SCORES: Record<string, Score> = {
   'work_start.wav': {
     durationSec: 1.6,
     strikes: [
-      { startSec: 0, gain: 1, overtones: createRingBell(1_080) },
-      { startSec: 0.2, gain: 0.9, overtones: createRingBell(1_080) },
+      { startSec: 0, gain: 1.2, overtones: createDampedRingBell(1_080) },
+      { startSec: 0.24, gain: 1, overtones: createRingBell(1_080) },
     ],
   },
   'rest_start.wav': {
@@ -41,8 +47,8 @@ const SCORES: Record<string, Score> = {
   'finish.wav': {
     durationSec: 2.6,
     strikes: [
-      { startSec: 0, gain: 1, overtones: createRingBell(860) },
-      { startSec: 0.42, gain: 0.9, overtones: createRingBell(860) },
+      { startSec: 0, gain: 1.1, overtones: createDampedRingBell(860) },
+      { startSec: 0.42, gain: 1, overtones: createDampedRingBell(860) },
       { startSec: 0.84, gain: 1, overtones: createRingBell(860) },
     ],
   },

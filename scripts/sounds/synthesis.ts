@@ -4,6 +4,8 @@ export const SAMPLE_RATE_HZ = 16_000;
 /** Keeps partials clear of the Nyquist frequency and of the player's resampling filter. */
 const MAX_FREQUENCY_HZ = 7_000;
 const ATTACK_SEC = 0.001;
+/** After 12 time constants an overtone is at -104 dB, below the resolution of 16-bit samples. */
+const AUDIBLE_TIME_CONSTANTS = 12;
 const FADE_OUT_FRACTION = 0.35;
 const PEAK_DBFS = -1;
 /** Android cuts the end of a clip, so each one ends with silence. */
@@ -32,6 +34,7 @@ function getStrikeSample({ startSec, gain, overtones }: Strike, timeSec: number)
 
   let sum = 0;
   overtones.forEach(({ frequencyHz, amplitude, decaySec }, index) => {
+    if (elapsedSec > AUDIBLE_TIME_CONSTANTS * decaySec) return;
     // Quadratic start phases keep the overtones from peaking together, which raises the loudness.
     const phase = 2 * Math.PI * frequencyHz * elapsedSec + index ** 2;
     sum += amplitude * Math.exp(-elapsedSec / decaySec) * Math.sin(phase);
