@@ -1,0 +1,26 @@
+import { type ConfigPlugin, withDangerousMod } from 'expo/config-plugins';
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+const RELEASE_MANIFEST = `<manifest xmlns:android="http://schemas.android.com/apk/res/android"
+  xmlns:tools="http://schemas.android.com/tools">
+  <uses-permission android:name="android.permission.INTERNET" tools:node="remove"/>
+</manifest>
+`;
+
+/**
+ * Removes INTERNET from the release build type. `android.blockedPermissions` would remove it from
+ * development builds too, which need it to reach Metro.
+ */
+const withoutReleaseInternet: ConfigPlugin = (config) =>
+  withDangerousMod(config, [
+    'android',
+    async (modConfig) => {
+      const releaseDirectory = join(modConfig.modRequest.platformProjectRoot, 'app/src/release');
+      await mkdir(releaseDirectory, { recursive: true });
+      await writeFile(join(releaseDirectory, 'AndroidManifest.xml'), RELEASE_MANIFEST);
+      return modConfig;
+    },
+  ]);
+
+export default withoutReleaseInternet;
