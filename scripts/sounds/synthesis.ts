@@ -14,7 +14,7 @@ const TRAILING_SILENCE_SEC = 0.35;
 /** An exponentially decaying sinusoid. `decaySec` is the time constant of its amplitude. */
 export type Overtone = { frequencyHz: number; amplitude: number; decaySec: number };
 
-export type Strike = { startSec: number; gain: number; overtones: Overtone[] };
+type Strike = { startSec: number; gain: number; overtones: Overtone[] };
 
 /** `durationSec` is the audible part, without the trailing silence. */
 export type Score = { durationSec: number; strikes: Strike[] };
