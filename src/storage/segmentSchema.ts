@@ -10,6 +10,8 @@ import {
 } from '../domain/workout/limits';
 import { hasRounds, TIMER_MODES, type Segment } from '../domain/workout/segment';
 
+type SegmentValues = Omit<Segment, 'id'>;
+
 export function createRangeSchema(range: ValueRange): RecordSchema<number> {
   return v.pipe(
     v.number(),
@@ -22,7 +24,7 @@ export const nameSchema: RecordSchema<string> = v.pipe(
   v.check((name) => getNameError(name) === null),
 );
 
-function hasFieldsOfMode(segment: Segment): boolean {
+function hasFieldsOfMode(segment: SegmentValues): boolean {
   const isRoundBased = hasRounds(segment.mode);
   const roundValues = [segment.workSec, segment.restSec, segment.rounds];
   return (
@@ -33,25 +35,32 @@ function hasFieldsOfMode(segment: Segment): boolean {
   );
 }
 
+const valueEntries = {
+  mode: v.picklist(TIMER_MODES),
+  label: v.pipe(
+    v.string(),
+    v.check((label) => getLabelError(label) === null),
+  ),
+  durationSec: v.nullable(createRangeSchema(RANGES.durationSec)),
+  workSec: v.nullable(createRangeSchema(RANGES.workSec)),
+  restSec: v.nullable(createRangeSchema(RANGES.restSec)),
+  rounds: v.nullable(createRangeSchema(RANGES.rounds)),
+  prepSec: createRangeSchema(RANGES.prepSec),
+  capSec: v.nullable(createRangeSchema(RANGES.capSec)),
+  setCount: createRangeSchema(RANGES.setCount),
+  interSetRestSec: createRangeSchema(RANGES.interSetRestSec),
+  stationNames: v.pipe(v.array(nameSchema), v.maxLength(MAX_COUNT)),
+};
+
+/** A segment without its `id`, as an export file holds it. */
+export const segmentValuesSchema: RecordSchema<SegmentValues> = v.pipe(
+  v.object(valueEntries),
+  v.check((values) => hasFieldsOfMode(values)),
+);
+
 export const segmentSchema: RecordSchema<Segment> = v.pipe(
-  v.object({
-    id: v.string(),
-    mode: v.picklist(TIMER_MODES),
-    label: v.pipe(
-      v.string(),
-      v.check((label) => getLabelError(label) === null),
-    ),
-    durationSec: v.nullable(createRangeSchema(RANGES.durationSec)),
-    workSec: v.nullable(createRangeSchema(RANGES.workSec)),
-    restSec: v.nullable(createRangeSchema(RANGES.restSec)),
-    rounds: v.nullable(createRangeSchema(RANGES.rounds)),
-    prepSec: createRangeSchema(RANGES.prepSec),
-    capSec: v.nullable(createRangeSchema(RANGES.capSec)),
-    setCount: createRangeSchema(RANGES.setCount),
-    interSetRestSec: createRangeSchema(RANGES.interSetRestSec),
-    stationNames: v.pipe(v.array(nameSchema), v.maxLength(MAX_COUNT)),
-  }),
-  v.check(hasFieldsOfMode),
+  v.object({ id: v.string(), ...valueEntries }),
+  v.check((segment) => hasFieldsOfMode(segment)),
 );
 
 export const segmentListSchema: RecordSchema<Segment[]> = v.pipe(
