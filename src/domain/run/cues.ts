@@ -25,6 +25,15 @@ export const MAX_CUE_DELAY_MS = 2000;
 
 const COUNTDOWN_TICK_REMAINING_MS = [1000, 2000, 3000];
 
+export function isBoundaryCue(cue: Cue): cue is BoundaryCue {
+  return cue !== 'warning' && cue !== 'countdownTick';
+}
+
+/** Returns the instant at which a run that has not paused since entered its phase or finished. */
+export function getBoundaryAt(run: RunState): number {
+  return run.status === 'finished' ? run.updatedAt : run.updatedAt - run.phaseElapsedMs;
+}
+
 export function getWarnSec(run: RunState | null, { warnSec }: CueOptions): number {
   return run?.plan.fixedWarnSec ?? warnSec;
 }
