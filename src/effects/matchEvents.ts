@@ -8,6 +8,7 @@ import type { Haptics } from '../services/haptics';
 import type { Scheduler } from '../services/scheduler';
 import type { TimeSource } from '../services/timeSource';
 import type { MatchState, MatchStore } from '../stores/matchStore';
+import type { RoundAlertsStore } from '../stores/roundAlertsStore';
 import type { RunStore } from '../stores/runStore';
 import type { SettingsStore } from '../stores/settingsStore';
 
@@ -20,6 +21,7 @@ interface MatchEventServices {
 
 interface MatchEventStores {
   matchStore: MatchStore;
+  roundAlertsStore: RoundAlertsStore;
   runStore: RunStore;
   settingsStore: SettingsStore;
 }
@@ -27,7 +29,7 @@ interface MatchEventStores {
 /** Keeps the match in step with its timer, ticks a running hold and plays the match's finish cue. */
 export function startMatchEvents(
   services: MatchEventServices,
-  { matchStore, runStore, settingsStore }: MatchEventStores,
+  { matchStore, roundAlertsStore, runStore, settingsStore }: MatchEventStores,
 ): Unsubscribe {
   const { scheduler, timeSource } = services;
   let cancelHoldTick: Unsubscribe | undefined;
@@ -41,6 +43,7 @@ export function startMatchEvents(
 
   function playFinishCue({ match, changedAt, isUndo }: MatchState, previous: MatchState): void {
     if (timeSource.getNowMs() - changedAt > MAX_CUE_DELAY_MS) return;
+    if (roundAlertsStore.getState().signalledTimesMs.includes(changedAt)) return;
     if (!isFinishCueDue(previous.match, match, isUndo)) return;
     playCue(services, settingsStore.getState().settings, 'finish');
   }
