@@ -106,8 +106,12 @@ function createMatchStore(
     function replaceMatch(ruleSet: RuleSet, undoText: string): void {
       pauseOwnRun(runStore, timeSource.getNowMs());
       const previous = pauseHold(getMatch());
+      const isStarted =
+        previous.timerSec !== null || hasScores(previous.ruleSet, getTally(previous));
+      // A double tap must not take away the Undo of its first tap.
+      if (!isStarted && ruleSet === previous.ruleSet) return;
       resetTimer(createMatch(ruleSet, previous));
-      if (previous.timerSec === null && !hasScores(previous.ruleSet, getTally(previous))) return;
+      if (!isStarted) return;
       offerUndo(undoText, () => {
         timerActions.closeTimer();
         saveMatch(previous, timeSource.getNowMs(), true);
