@@ -2,7 +2,7 @@ import { getOpposite, SIDES, type Match, type RuleSet, type Side, type Tally } f
 import { RULES } from './ruleSets';
 import { getTally } from './tally';
 
-export interface MatchResult {
+interface MatchResult {
   winner: Side;
   reason: string;
   /** False for a win on the scores at time, which the referee's late call can still change. */

@@ -7,7 +7,7 @@ interface Corner {
   color: SideColor;
 }
 
-export interface ScoreControl {
+interface ScoreControl {
   action: ScoreAction;
   label: string;
   /** Joins `label` to a name. The default is "for". */
