@@ -14,6 +14,9 @@ export function createExpoAudioMock() {
       options,
       loop: false,
       playing: false,
+      get paused(): boolean {
+        return !player.playing;
+      },
       isAtEnd: false,
       /** The calls of `play` that were heard. */
       startCount: 0,

@@ -75,6 +75,8 @@ export function createExpoAudioOutput(): AudioOutput {
   }
 
   function handleLoopStatus({ playing }: AudioStatus): void {
+    // A player that seeks or buffers is neither playing nor paused.
+    if (!playing && !loopPlayer.paused) return;
     const hasChanged = playing !== wasLoopPlaying;
     wasLoopPlaying = playing;
     // One attempt for each interruption: a failed attempt can itself report a paused status.
@@ -91,7 +93,8 @@ export function createExpoAudioOutput(): AudioOutput {
   function handleCueStatus(cue: Cue, { playing, didJustFinish, error }: AudioStatus): void {
     const progress = unfinishedCues.get(cue);
     if (playing && progress) unfinishedCues.set(cue, 'playing');
-    else if (didJustFinish || error || progress === 'playing') endCue(cue);
+    const wasInterrupted = progress === 'playing' && !playing && cuePlayers[cue].paused;
+    if (didJustFinish || error || wasInterrupted) endCue(cue);
   }
 
   async function playFromStart(cue: Cue): Promise<void> {

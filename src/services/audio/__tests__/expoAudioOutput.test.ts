@@ -100,6 +100,18 @@ describe('release', () => {
     expect([duringCue, session.isActive]).toEqual([[true, true], false]);
   });
 
+  it('waits for a cue that buffers', async () => {
+    const { output, finish } = await startTick();
+    output.playCue('finish');
+    output.stopBackgroundTick();
+    await flushPromises();
+
+    finish.emitStatus({ playing: false });
+    await flushPromises();
+
+    expect(finish.playing).toBe(true);
+  });
+
   it('does not wait for a cue that was interrupted', async () => {
     const { output, finish, session } = await startTick();
     output.playCue('finish');
@@ -147,6 +159,14 @@ describe('release', () => {
 });
 
 describe('interruption', () => {
+  it('is not reported while the loop buffers', async () => {
+    const { loop, tickEvents } = await startTick();
+
+    loop.emitStatus({ playing: false });
+
+    expect(tickEvents).toEqual([]);
+  });
+
   it('resumes a loop that a headset button paused', async () => {
     const { loop, tickEvents } = await startTick();
 
