@@ -1,0 +1,59 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button } from './Button';
+import { useCloseOverlay } from './overlays';
+import { Sheet } from './Sheet';
+import { TextField } from './TextField';
+import { useConfirmDiscard } from './useConfirmDiscard';
+
+interface NameSheetProps {
+  title: string;
+  initialName?: string;
+  placeholder?: string;
+  submitLabel?: string;
+  /** Receives the trimmed name. Returns the error to show, or null to close the sheet. */
+  onSubmit: (name: string) => string | null;
+}
+
+export function NameSheet({
+  title,
+  initialName = '',
+  placeholder,
+  submitLabel = 'Save',
+  onSubmit,
+}: NameSheetProps): ReactElement {
+  const close = useCloseOverlay();
+  const confirmDiscard = useConfirmDiscard();
+  const [name, setName] = useState(initialName);
+  const [error, setError] = useState<string | null>(null);
+
+  function submitName(): void {
+    const submitError = onSubmit(name.trim());
+    if (submitError) setError(submitError);
+    else close();
+  }
+
+  return (
+    <Sheet
+      title={title}
+      footer={<Button label={submitLabel} onPress={submitName} />}
+      onDismissAttempt={name === initialName ? undefined : () => confirmDiscard(close)}
+    >
+      <TextField
+        isInSheet
+        autoFocus
+        selectTextOnFocus
+        label="Name"
+        value={name}
+        placeholder={placeholder}
+        error={error}
+        submitBehavior="submit"
+        onSubmitEditing={submitName}
+        onChangeText={(text) => {
+          setName(text);
+          setError(null);
+        }}
+      />
+    </Sheet>
+  );
+}
