@@ -6,3 +6,5 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
+
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual<object>('./mockBottomSheet'));

@@ -1,10 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { formatCount } from '../domain/formatCount';
 import { createImportedItems, planImport, type ImportPlan } from '../domain/library/importPlan';
 import { sortItems } from '../domain/library/itemLists';
 import { createNameAllocator, getItemNameError } from '../domain/library/itemNames';
 import {
-  formatCount,
   isWorkout,
   type Exercise,
   type Library,

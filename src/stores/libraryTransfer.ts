@@ -1,4 +1,4 @@
-import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 
 import type { LibraryStore } from './libraryStore';
 import { getExportFileName } from '../domain/library/exportFileName';
@@ -41,7 +41,7 @@ export function createLibraryTransfer(
 
   return {
     shareLibrary() {
-      const date = format(timeSource.getWallTimeMs(), 'yyyy-MM-dd');
+      const date = lightFormat(timeSource.getWallTimeMs(), 'yyyy-MM-dd');
       return shareFile(`backup ${date}`, libraryStore.getState());
     },
     shareItem(item) {

@@ -1,8 +1,8 @@
 import { Children, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { colors, spacing } from '../theme/tokens';
 import { commonStyles } from './commonStyles';
+import { colors, spacing } from '../theme/tokens';
 
 export function Card({ style, ...props }: ViewProps): ReactElement {
   return <View style={[commonStyles.card, styles.card, style]} {...props} />;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
+import { colors } from '../theme/tokens';
 
 const BADGE_SIZES = { medium: 44, large: 56, hero: 88 } as const;
 

@@ -9,11 +9,11 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, motion, radii, sizes, spacing } from '../theme/tokens';
 import { commonStyles } from './commonStyles';
 import { IconButton } from './IconButton';
 import { useAndroidBackButton, useCloseOverlay } from './overlays';
 import { Text } from './Text';
+import { colors, motion, radii, sizes, spacing } from '../theme/tokens';
 
 interface SheetProps {
   title: string;
@@ -52,7 +52,13 @@ function BackdropSlot({ animatedIndex }: BottomSheetBackdropProps): ReactElement
 }
 
 /** A bottom sheet as tall as its content. Show it with `useShowOverlay`. */
-export function Sheet({ title, children, footer, list, onDismissAttempt }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  children,
+  footer,
+  list,
+  onDismissAttempt,
+}: SheetProps): ReactElement {
   const closeOverlay = useCloseOverlay();
   const sheetRef = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();

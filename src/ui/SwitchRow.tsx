@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { colors, motion, radii } from '../theme/tokens';
 import { PressableRow } from './Row';
+import { colors, motion, radii } from '../theme/tokens';
 
 const TRACK_WIDTH = 50;
 const THUMB_SIZE = 26;

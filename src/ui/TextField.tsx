@@ -2,10 +2,10 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { colors, radii, sizes, spacing, typography } from '../theme/tokens';
 import { commonStyles } from './commonStyles';
 import { InlineError } from './InlineError';
 import { Text } from './Text';
+import { colors, radii, sizes, spacing, typography } from '../theme/tokens';
 
 interface TextFieldProps extends TextInputProps {
   label: string;

@@ -1,13 +1,7 @@
 import { colors } from '../theme/tokens';
 
 export type ButtonVariant =
-  | 'primary'
-  | 'secondary'
-  | 'raised'
-  | 'outline'
-  | 'light'
-  | 'destructive'
-  | 'plain';
+  'primary' | 'secondary' | 'raised' | 'outline' | 'light' | 'destructive' | 'plain';
 
 interface ButtonColors {
   backgroundColor: string;

@@ -1,6 +1,6 @@
 import { appendCopyNumber, createNameAllocator, getNameKey } from './itemNames';
+import { formatCount } from '../formatCount';
 import {
-  formatCount,
   getItemSegments,
   type Exercise,
   type Library,

@@ -1,3 +1,4 @@
+import { formatCount } from '../formatCount';
 import type { Segment } from '../workout/segment';
 import { formatTotalDuration, getTotalDuration } from '../workout/totals';
 
@@ -34,11 +35,6 @@ export function isWorkout(item: LibraryItem): item is Workout {
 
 export function getItemSegments(item: LibraryItem): Segment[] {
   return isWorkout(item) ? item.segments : [item.segment];
-}
-
-/** Formats `count` with the singular or the regular plural of `noun`. */
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 /** Summarizes `segments` in one line, such as "53:00 · 4 segments". */

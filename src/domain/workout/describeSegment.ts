@@ -1,4 +1,5 @@
 import { formatDuration } from '../duration';
+import { formatCount } from '../formatCount';
 import { getSegmentTiming } from './phases';
 import { hasRounds, type Segment } from './segment';
 
@@ -13,4 +14,11 @@ export function describeSegment(segment: Segment): string {
   const sets = setCount > 1 ? `${setCount} sets of ` : '';
   const rest = restSec > 0 && rounds > 1 ? ` · ${formatDuration(restSec)} rest` : '';
   return `${sets}${rounds} × ${work}${rest}`;
+}
+
+export function describeSetsAndStations({ setCount, stationNames }: Segment): string {
+  const parts = [];
+  if (setCount > 1) parts.push(formatCount(setCount, 'set'));
+  if (stationNames.length > 0) parts.push(formatCount(stationNames.length, 'station'));
+  return parts.join(' · ') || 'Off';
 }

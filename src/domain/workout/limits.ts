@@ -1,4 +1,5 @@
 import { formatDuration, MAX_DURATION_SEC } from '../duration';
+import type { Segment } from './segment';
 
 export const MAX_COUNT = 99;
 
@@ -48,4 +49,13 @@ export function getRangeError(value: number, range: ValueRange): string | null {
   if (isInRange(value, range)) return null;
   const noun = range.unit === 'duration' ? 'time' : 'number';
   return `Enter a ${noun} from ${formatValue(range.min, range)} to ${formatValue(range.max, range)}.`;
+}
+
+/** Reads a field as the forms show it, where 0 is off. */
+export function getFieldValue(segment: Segment, field: SegmentField): number {
+  return segment[field] ?? 0;
+}
+
+export function setFieldValue(segment: Segment, field: SegmentField, value: number): Segment {
+  return { ...segment, [field]: field === 'capSec' && value === 0 ? null : value };
 }

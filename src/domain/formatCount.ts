@@ -1,0 +1,4 @@
+/** Formats "1 segment" or "4 segments". `noun` must have a regular plural. */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}

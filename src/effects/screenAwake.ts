@@ -1,0 +1,28 @@
+import { combineSubscriptions, type Unsubscribe } from '../services/emitter';
+import type { Services } from '../services/services';
+import type { Stores } from '../stores/stores';
+
+/** Keeps the screen on while a timer runs, and while Clock mode or Scoreboard is open. */
+export function startScreenAwake(
+  { keepAwake }: Services,
+  { runStore, viewStore }: Stores,
+): Unsubscribe {
+  let isEnabled = false;
+
+  function updateKeepAwake(): void {
+    const { focusedView } = viewStore.getState();
+    const shouldEnable =
+      runStore.getState().run?.status === 'running' ||
+      focusedView === 'timeOfDay' ||
+      focusedView === 'scoreboard';
+    if (shouldEnable === isEnabled) return;
+    isEnabled = shouldEnable;
+    keepAwake.setEnabled(isEnabled);
+  }
+
+  updateKeepAwake();
+  return combineSubscriptions(
+    runStore.subscribe(updateKeepAwake),
+    viewStore.subscribe(updateKeepAwake),
+  );
+}

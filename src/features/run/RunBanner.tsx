@@ -1,0 +1,108 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getPanelColors } from './panelColors';
+import { useRun } from './useRun';
+import { formatDuration } from '../../domain/duration';
+import { formatRound, PHASE_WORDS } from '../../domain/run/runLabels';
+import { getCurrentSegment, isRunInProgress, type RunState } from '../../domain/run/runState';
+import { getDisplaySec, getElapsedSec } from '../../domain/run/runTimes';
+import { hasRounds } from '../../domain/workout/segment';
+import { radii, sizes, spacing } from '../../theme/tokens';
+import { commonStyles } from '../../ui/commonStyles';
+import { IconButton } from '../../ui/IconButton';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+import { useRunStore, useStores } from '../app/appContext';
+
+/** Shows above the tabs a run that is in progress, or a training run that finished meanwhile. */
+export function RunBanner(): ReactElement | null {
+  const isFocused = useIsFocused();
+  const hasRunToShow = useRunStore(
+    ({ run }) =>
+      isRunInProgress(run) || (run?.status === 'finished' && run.plan.kind === 'training'),
+  );
+  return isFocused && hasRunToShow ? <BannerContent /> : null;
+}
+
+function getBannerText(run: RunState): string {
+  const word = run.status === 'paused' ? 'PAUSED' : PHASE_WORDS[run.phase];
+  const showsRound = run.status !== 'finished' && hasRounds(getCurrentSegment(run).mode);
+  return `${word} · ${showsRound ? `Round ${formatRound(run)}` : run.plan.name}`;
+}
+
+function BannerContent(): ReactElement {
+  const navigation = useNavigation();
+  const { start, pause, close } = useStores().runStore.getState();
+  const { contentColor, ...panelColors } = useRun(getPanelColors);
+  const { status, text } = useRun((run) => ({ status: run.status, text: getBannerText(run) }));
+
+  return (
+    <View style={[commonStyles.contentColumn, styles.margin]}>
+      <View style={[styles.banner, panelColors]}>
+        <Touchable
+          aria-label={`Return to timer, ${text}`}
+          onPress={() => navigation.navigate('Run')}
+          style={[commonStyles.row, styles.summary]}
+        >
+          <BannerTime color={contentColor} />
+          <Text isCompact variant="strong" color={contentColor} numberOfLines={1}>
+            {text}
+          </Text>
+        </Touchable>
+        {status === 'running' && (
+          <IconButton
+            icon="pause"
+            label="Pause"
+            color={contentColor}
+            onPress={pause}
+            style={styles.control}
+          />
+        )}
+        {status === 'paused' && (
+          <IconButton
+            icon="play"
+            label="Start"
+            color={contentColor}
+            onPress={start}
+            style={styles.control}
+          />
+        )}
+        {status === 'finished' && (
+          <IconButton
+            icon="close"
+            label="Close timer"
+            color={contentColor}
+            onPress={close}
+            style={styles.control}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+function BannerTime({ color }: { color: string }): ReactElement {
+  const timeSec = useRun((run) =>
+    run.status === 'finished' ? getElapsedSec(run) : getDisplaySec(run),
+  );
+  return (
+    <Text variant="displayMedium" color={color} style={styles.time}>
+      {formatDuration(timeSec)}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  margin: { paddingHorizontal: spacing.sm, paddingVertical: spacing.sm },
+  banner: {
+    flexDirection: 'row',
+    minHeight: sizes.largeTarget,
+    borderRadius: radii.card,
+    borderWidth: 2,
+  },
+  summary: { flex: 1, paddingLeft: spacing.lg },
+  time: { flexShrink: 0 },
+  control: { width: sizes.largeTarget },
+});

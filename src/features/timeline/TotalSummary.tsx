@@ -1,0 +1,31 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Timeline } from './Timeline';
+import type { Segment } from '../../domain/workout/segment';
+import { formatTotalDuration, getTotalDuration } from '../../domain/workout/totals';
+import { colors, spacing } from '../../theme/tokens';
+import { commonStyles } from '../../ui/commonStyles';
+import { Text } from '../../ui/Text';
+
+/** The live total above the timeline. */
+export function TotalSummary({ segments }: { segments: readonly Segment[] }): ReactElement {
+  const total = useMemo(() => formatTotalDuration(getTotalDuration(segments)), [segments]);
+  return (
+    <View style={styles.summary}>
+      <View accessible style={commonStyles.spacedRow}>
+        <Text variant="overline" color={colors.secondaryText}>
+          Total
+        </Text>
+        <Text testID="total-duration" variant="displayMedium">
+          {total}
+        </Text>
+      </View>
+      {segments.length > 0 && <Timeline segments={segments} size="thick" />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.sm },
+});
