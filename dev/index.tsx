@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { App } from '../App';
 import { browserFileExchange } from './browserFileExchange';
 import { defineCurrentlyFocusedInput } from './browserTextInput';
+import { createFakeClockLink } from './fakeClock/fakeClockLink';
 import { createFakeNotifications } from './fakes/fakeNotifications';
 import { createDeviceServices } from '../src/services/deviceServices';
 import { fileExchange } from '../src/services/fileExchange';
@@ -14,6 +15,7 @@ const isBrowser = Platform.OS === 'web';
 if (isBrowser) defineCurrentlyFocusedInput();
 
 const services = createDeviceServices({
+  clockLink: createFakeClockLink(systemTime),
   fileExchange: isBrowser ? browserFileExchange : fileExchange,
   notifications: isBrowser ? createFakeNotifications(systemTime) : createExpoNotifications(),
 });

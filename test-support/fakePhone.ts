@@ -1,3 +1,4 @@
+import { createFakeClockLink } from '../dev/fakeClock/fakeClockLink';
 import { createFakeAppLifecycle } from '../dev/fakes/fakeAppLifecycle';
 import { createFakeAudioOutput } from '../dev/fakes/fakeAudioOutput';
 import { createFakeFileExchange } from '../dev/fakes/fakeFileExchange';
@@ -5,6 +6,7 @@ import { createFakeHaptics } from '../dev/fakes/fakeHaptics';
 import { createFakeKeyValueStore } from '../dev/fakes/fakeKeyValueStore';
 import { createFakeNotifications } from '../dev/fakes/fakeNotifications';
 import { createFakeSpeech } from '../dev/fakes/fakeSpeech';
+import { createFakeSystemSettings } from '../dev/fakes/fakeSystemSettings';
 import { createFakeSystemTime } from '../dev/fakes/fakeSystemTime';
 import { createScheduler } from '../src/services/scheduler';
 import type { Services } from '../src/services/services';
@@ -19,11 +21,13 @@ export function createFakePhone() {
     time,
     appLifecycle: createFakeAppLifecycle(),
     audioOutput: createFakeAudioOutput(time.external),
+    clockLink: createFakeClockLink(time.external),
     fileExchange: createFakeFileExchange(),
     haptics: createFakeHaptics(),
     keyValueStore: createFakeKeyValueStore(),
     notifications: createFakeNotifications(time.external),
     speech: createFakeSpeech(),
+    systemSettings: createFakeSystemSettings(),
     uses24HourClock: true,
     isScreenKeptAwake: false,
     isSplashVisible: false,
@@ -53,5 +57,6 @@ export function startProcess(phone: FakePhone): Services {
 export function killProcess(phone: FakePhone): void {
   phone.time.clearJsTimers();
   phone.audioOutput.killProcess();
+  phone.clockLink.simulateProcessDeath();
   phone.isScreenKeptAwake = false;
 }

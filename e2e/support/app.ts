@@ -19,6 +19,8 @@ export async function openApp(page: Page, records: Record<string, unknown> = {})
   }, entries);
   await page.clock.install({ time: new Date(2027, 0, 12, 18, 45) });
   await page.goto('/', { timeout: LOAD_TIMEOUT_MS });
+  // Expo shows this badge over the app whenever a file in the repository changes.
+  await page.addStyleTag({ content: '.__expo_fast_refresh { display: none !important; }' });
   await expect(page.getByRole('button').first()).toBeVisible({ timeout: LOAD_TIMEOUT_MS });
 }
 

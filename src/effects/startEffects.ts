@@ -1,5 +1,6 @@
 import { startAnnouncements } from './announcements';
 import { startBackgroundTick } from './backgroundTick';
+import { startClockMirror } from './clockMirror';
 import { startLastRunDates } from './lastRunDates';
 import { startMatchEvents } from './matchEvents';
 import { startRoundAlertsStatus } from './roundAlertsStatus';
@@ -24,6 +25,7 @@ const EFFECTS = [
   startMatchEvents,
   startRunTicks,
   startBackgroundTick,
+  startClockMirror,
   startRunNotifications,
   startRunSnapshots,
   startAnnouncements,

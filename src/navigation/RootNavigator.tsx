@@ -6,14 +6,19 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 import type { RunState } from '../domain/run/runState';
-import { useStores } from '../features/app/appContext';
+import { useServices, useStores } from '../features/app/appContext';
+import { getRunRoute } from '../features/run/getRunRoute';
+import { BuilderScreen } from '../screens/BuilderScreen';
 import { ModeSetupScreen } from '../screens/ModeSetupScreen';
 import { RunScreen } from '../screens/RunScreen';
+import { ScoreboardScreen } from '../screens/ScoreboardScreen';
+import { TemplatePreviewScreen } from '../screens/TemplatePreviewScreen';
+import { TemplatesScreen } from '../screens/TemplatesScreen';
 import { TimeOfDayScreen } from '../screens/TimeOfDayScreen';
 import type { FocusedView } from '../stores/viewStore';
 import { colors } from '../theme/tokens';
@@ -36,19 +41,32 @@ const NAVIGATION_THEME: Theme = {
 
 const FOCUSED_VIEWS: Partial<Record<string, FocusedView>> = {
   Run: 'run',
+  Scoreboard: 'scoreboard',
   TimeOfDay: 'timeOfDay',
 };
 
 /** Opens on a run that outlived the previous process. */
 function getInitialState(run: RunState | null): InitialState | undefined {
-  return run ? { routes: [{ name: 'Tabs' }, { name: 'Run' }] } : undefined;
+  return run ? { routes: [{ name: 'Tabs' }, { name: getRunRoute(run) }] } : undefined;
 }
 
 export function RootNavigator(): ReactElement {
   const { runStore, viewStore } = useStores();
+  const { notifications } = useServices();
   const { isTablet } = useWindowLayout();
   const navigationRef = useNavigationContainerRef<StackRoutes>();
   const [initialState] = useState(() => getInitialState(runStore.getState().run));
+
+  // A tap that launched the app needs no navigation: the initial state shows the run already.
+  useEffect(
+    () =>
+      notifications.onTap(() => {
+        const { run } = runStore.getState();
+        if (!run || !navigationRef.isReady()) return;
+        navigationRef.navigate(getRunRoute(run), undefined, { pop: true });
+      }),
+    [notifications, navigationRef, runStore],
+  );
 
   function publishFocusedView(): void {
     const routeName = navigationRef.getCurrentRoute()?.name ?? '';
@@ -69,8 +87,12 @@ export function RootNavigator(): ReactElement {
         >
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="ModeSetup" component={ModeSetupScreen} />
+          <Stack.Screen name="Builder" component={BuilderScreen} />
+          <Stack.Screen name="Templates" component={TemplatesScreen} />
+          <Stack.Screen name="TemplatePreview" component={TemplatePreviewScreen} />
           <Stack.Group screenOptions={{ orientation: 'all', animation: 'slide_from_bottom' }}>
             <Stack.Screen name="Run" component={RunScreen} />
+            <Stack.Screen name="Scoreboard" component={ScoreboardScreen} />
             <Stack.Screen name="TimeOfDay" component={TimeOfDayScreen} />
           </Stack.Group>
         </Stack.Navigator>

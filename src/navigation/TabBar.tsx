@@ -12,6 +12,8 @@ import { Touchable } from '../ui/Touchable';
 
 const TAB_ICONS: Record<keyof TabRoutes, { selected: IconName; unselected: IconName }> = {
   Home: { selected: 'timer', unselected: 'timer-outline' },
+  Library: { selected: 'albums', unselected: 'albums-outline' },
+  Device: { selected: 'bluetooth', unselected: 'bluetooth-outline' },
   Settings: { selected: 'settings', unselected: 'settings-outline' },
 };
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { RoundAlertsSettings } from '../features/roundAlerts/RoundAlertsSettings';
 import { CueSettings } from '../features/settings/CueSettings';
 import { TimerSettings } from '../features/settings/TimerSettings';
 import { Screen, ScreenScroll } from '../ui/Screen';
@@ -12,6 +13,7 @@ export function SettingsScreen(): ReactElement {
       <ScreenScroll>
         <TimerSettings />
         <CueSettings />
+        <RoundAlertsSettings />
       </ScreenScroll>
     </Screen>
   );

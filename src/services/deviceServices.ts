@@ -11,11 +11,12 @@ import { screenReader } from './screenReader';
 import type { Services } from './services';
 import { speech } from './speech';
 import { holdSplashScreen } from './splashScreen';
+import { systemSettings } from './systemSettings';
 import { systemTime } from './systemTime';
 import { createTimeSource } from './timeSource';
 
 /** The services that each entry point chooses for itself. */
-type EntryServices = Pick<Services, 'fileExchange' | 'notifications'>;
+type EntryServices = Pick<Services, 'clockLink' | 'fileExchange' | 'notifications'>;
 
 export function createDeviceServices(entryServices: EntryServices): Services {
   const timeSource = createTimeSource(systemTime, appLifecycle);
@@ -29,6 +30,7 @@ export function createDeviceServices(entryServices: EntryServices): Services {
     screenReader,
     speech,
     splashScreen: holdSplashScreen(),
+    systemSettings,
     timeSource,
     createId: randomUUID,
     uses24HourClock: getCalendars()[0].uses24hourClock ?? true,

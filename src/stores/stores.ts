@@ -1,3 +1,4 @@
+import { loadDeviceStore, type DeviceStore } from './deviceStore';
 import { loadLibraryStore, type LibraryStore } from './libraryStore';
 import { createLibraryTransfer, type LibraryTransfer } from './libraryTransfer';
 import { loadMatchStore, type MatchStore } from './matchStore';
@@ -12,6 +13,7 @@ import { readRun } from '../storage/runRecords';
 
 export interface Stores {
   storage: RecordStorage;
+  deviceStore: DeviceStore;
   libraryStore: LibraryStore;
   libraryTransfer: LibraryTransfer;
   matchStore: MatchStore;
@@ -30,15 +32,18 @@ export async function loadStores(services: Services): Promise<Stores> {
   const runStore = createRunStore({ ...services, messageStore }, restoredRun);
 
   const dependencies = { ...services, storage, messageStore, runStore };
-  const [libraryStore, matchStore, roundAlertsStore, settingsStore] = await Promise.all([
-    loadLibraryStore(dependencies),
-    loadMatchStore(dependencies),
-    loadRoundAlertsStore(dependencies),
-    loadSettingsStore(storage, services.uses24HourClock),
-  ]);
+  const [deviceStore, libraryStore, matchStore, roundAlertsStore, settingsStore] =
+    await Promise.all([
+      loadDeviceStore(dependencies),
+      loadLibraryStore(dependencies),
+      loadMatchStore(dependencies),
+      loadRoundAlertsStore(dependencies),
+      loadSettingsStore(storage, services.uses24HourClock),
+    ]);
 
   return {
     storage,
+    deviceStore,
     libraryStore,
     libraryTransfer: createLibraryTransfer(services, libraryStore),
     matchStore,

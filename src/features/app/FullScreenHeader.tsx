@@ -6,6 +6,7 @@ import { spacing } from '../../theme/tokens';
 import { commonStyles } from '../../ui/commonStyles';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
+import { ClockChip } from '../device/ClockChip';
 
 interface FullScreenHeaderProps {
   title?: string;
@@ -36,6 +37,7 @@ export function FullScreenHeader({
           </Text>
         )}
       </View>
+      <ClockChip isHiddenWithoutClock />
     </View>
   );
 }

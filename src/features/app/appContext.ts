@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { Services } from '../../services/services';
+import type { DeviceState } from '../../stores/deviceStore';
 import type { LibraryState } from '../../stores/libraryStore';
 import type { MatchState } from '../../stores/matchStore';
 import type { MessageState } from '../../stores/messageStore';
@@ -57,4 +58,8 @@ export function useMatchStore<Value>(selector: (state: MatchState) => Value): Va
 
 export function useRoundAlertsStore<Value>(selector: (state: RoundAlertsState) => Value): Value {
   return useStore(useStores().roundAlertsStore, useShallow(selector));
+}
+
+export function useDeviceStore<Value>(selector: (state: DeviceState) => Value): Value {
+  return useStore(useStores().deviceStore, useShallow(selector));
 }

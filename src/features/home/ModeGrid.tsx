@@ -26,6 +26,12 @@ export function ModeGrid(): ReactElement {
           />
         ))}
         <ModeTile
+          name="Scoreboard"
+          detail="Points and penalties"
+          icon="trophy"
+          onPress={() => navigation.navigate('Scoreboard')}
+        />
+        <ModeTile
           name="Clock"
           detail="Time of day"
           icon="time"

@@ -19,6 +19,7 @@ import { MenuSheet } from '../../ui/MenuSheet';
 import { useShowOverlay } from '../../ui/overlays';
 import { useWindowLayout } from '../../ui/useWindowLayout';
 import { UndoSnackbar } from '../app/UndoSnackbar';
+import { ClockChip } from '../device/ClockChip';
 
 /** The controls sit beside the panel on a phone, and below it on a tablet's squarer screen. */
 export function LandscapeRun({ isLocked, onLockChange }: RunLockProps): ReactElement {
@@ -50,6 +51,7 @@ export function LandscapeRun({ isLocked, onLockChange }: RunLockProps): ReactEle
         {!isLocked && <UndoSnackbar style={styles.snackbar} />}
       </View>
       <View style={[styles.controls, isTablet ? styles.bottomControls : sideStyle]}>
+        <ClockChip isHiddenWithoutClock />
         {isLocked ? (
           <UnlockButton onUnlock={() => onLockChange(false)} />
         ) : (

@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getRunRoute } from './getRunRoute';
 import { getPanelColors } from './panelColors';
 import { useRun } from './useRun';
 import { formatDuration } from '../../domain/duration';
@@ -36,14 +37,18 @@ function BannerContent(): ReactElement {
   const navigation = useNavigation();
   const { start, pause, close } = useStores().runStore.getState();
   const { contentColor, ...panelColors } = useRun(getPanelColors);
-  const { status, text } = useRun((run) => ({ status: run.status, text: getBannerText(run) }));
+  const { status, text, route } = useRun((run) => ({
+    status: run.status,
+    text: getBannerText(run),
+    route: getRunRoute(run),
+  }));
 
   return (
     <View style={[commonStyles.contentColumn, styles.margin]}>
       <View style={[styles.banner, panelColors]}>
         <Touchable
           aria-label={`Return to timer, ${text}`}
-          onPress={() => navigation.navigate('Run')}
+          onPress={() => navigation.navigate(route)}
           style={[commonStyles.row, styles.summary]}
         >
           <BannerTime color={contentColor} />

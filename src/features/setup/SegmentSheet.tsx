@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from 'react';
+
+import { SegmentForm } from './SegmentForm';
+import type { Segment } from '../../domain/workout/segment';
+import { Button } from '../../ui/Button';
+import { useCloseOverlay } from '../../ui/overlays';
+import { Sheet } from '../../ui/Sheet';
+import { TextField } from '../../ui/TextField';
+import { useConfirmDiscard } from '../../ui/useConfirmDiscard';
+
+interface SegmentSheetProps {
+  title: string;
+  initialSegment: Segment;
+  /** The text above the form: a segment's label or an exercise's name. */
+  textField: { label: string; initialText: string; placeholder?: string };
+  submitLabel: string;
+  /** Receives the trimmed text. Returns the error to show, or null to close the sheet. */
+  onSubmit: (segment: Segment, text: string) => string | null;
+}
+
+export function SegmentSheet({
+  title,
+  initialSegment,
+  textField: { initialText, ...textFieldProps },
+  submitLabel,
+  onSubmit,
+}: SegmentSheetProps): ReactElement {
+  const close = useCloseOverlay();
+  const confirmDiscard = useConfirmDiscard();
+  const [segment, setSegment] = useState(initialSegment);
+  const [text, setText] = useState(initialText);
+  const [error, setError] = useState<string | null>(null);
+  const hasChanges = segment !== initialSegment || text !== initialText;
+
+  function submitSegment(): void {
+    const submitError = onSubmit(segment, text.trim());
+    if (submitError) setError(submitError);
+    else close();
+  }
+
+  return (
+    <Sheet
+      title={title}
+      footer={<Button label={submitLabel} onPress={submitSegment} />}
+      onDismissAttempt={hasChanges ? () => confirmDiscard(close) : undefined}
+    >
+      <TextField
+        isInSheet
+        value={text}
+        error={error}
+        onChangeText={(nextText) => {
+          setText(nextText);
+          setError(null);
+        }}
+        {...textFieldProps}
+      />
+      <SegmentForm segment={segment} onChange={setSegment} />
+    </Sheet>
+  );
+}
