@@ -30,12 +30,14 @@ export function SegmentSheet({
   const [segment, setSegment] = useState(initialSegment);
   const [text, setText] = useState(initialText);
   const [error, setError] = useState<string | null>(null);
+  const [refusalCount, setRefusalCount] = useState(0);
   const hasChanges = segment !== initialSegment || text !== initialText;
 
   function submitSegment(): void {
     const submitError = onSubmit(segment, text.trim());
-    if (submitError) setError(submitError);
-    else close();
+    if (!submitError) return close();
+    setError(submitError);
+    setRefusalCount(refusalCount + 1);
   }
 
   return (
@@ -44,7 +46,10 @@ export function SegmentSheet({
       footer={<Button label={submitLabel} onPress={submitSegment} />}
       onDismissAttempt={hasChanges ? () => confirmDiscard(close) : undefined}
     >
+      {/* A refusal remounts the field with focus, which scrolls it and its error into view. */}
       <TextField
+        key={refusalCount}
+        autoFocus={refusalCount > 0}
         isInSheet
         value={text}
         error={error}

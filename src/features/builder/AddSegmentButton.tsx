@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SegmentEditor } from './SegmentEditor';
+import { formatCount } from '../../domain/formatCount';
+import { describeSegment } from '../../domain/workout/describeSegment';
+import { MODE_NAMES, TIMER_MODES, type Segment } from '../../domain/workout/segment';
+import { colors, radii, sizes } from '../../theme/tokens';
+import { Button } from '../../ui/Button';
+import { MenuSheet, type MenuItem } from '../../ui/MenuSheet';
+import { useShowOverlay } from '../../ui/overlays';
+import { useServices, useStores } from '../app/appContext';
+import { ItemPickerSheet } from '../setup/ItemPickerSheet';
+import { MODE_ICONS } from '../setup/modeIcons';
+
+/** Offers the modes and the saved exercises. `onAdd` receives a segment with a new `id`. */
+export function AddSegmentButton({ onAdd }: { onAdd: (segment: Segment) => void }): ReactElement {
+  const showOverlay = useShowOverlay();
+  const { createId } = useServices();
+  const { libraryStore, settingsStore } = useStores();
+
+  function getModeItems(): MenuItem[] {
+    const { modeValues, settings } = settingsStore.getState();
+    return TIMER_MODES.map((mode) => ({
+      label: MODE_NAMES[mode],
+      detail: describeSegment(modeValues[mode]),
+      icon: MODE_ICONS[mode],
+      onPress() {
+        const segment = { ...modeValues[mode], id: createId(), prepSec: settings.defaultPrepSec };
+        showOverlay(<SegmentEditor segment={segment} submitLabel="Add" onSubmit={onAdd} />);
+      },
+    }));
+  }
+
+  function getExerciseItem(): MenuItem {
+    const { exercises } = libraryStore.getState();
+    const isEmpty = exercises.length === 0;
+    return {
+      label: 'Saved exercise',
+      detail: isEmpty
+        ? 'None yet. Save one from any mode on Home.'
+        : `${formatCount(exercises.length, 'exercise')} in your library`,
+      icon: 'albums',
+      disabled: isEmpty,
+      onPress: () =>
+        showOverlay(
+          <ItemPickerSheet
+            title="Saved exercises"
+            items={exercises}
+            onPick={({ name, segment }) => onAdd({ ...segment, id: createId(), label: name })}
+          />,
+        ),
+    };
+  }
+
+  return (
+    <Button
+      label="Add segment"
+      icon="add"
+      variant="outline"
+      color={colors.accent}
+      onPress={() =>
+        showOverlay(
+          <MenuSheet title="Add segment" items={[...getModeItems(), getExerciseItem()]} />,
+        )
+      }
+      style={styles.button}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.largeTarget,
+    borderRadius: radii.card,
+    borderStyle: 'dashed',
+    borderColor: colors.inactive,
+  },
+});

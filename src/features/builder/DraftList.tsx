@@ -1,0 +1,79 @@
+import { useRef, useState, type ReactElement, type RefObject } from 'react';
+import { StyleSheet, View, type FlatList } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList from 'react-native-reorderable-list';
+import { useStore } from 'zustand';
+
+import { AddSegmentButton } from './AddSegmentButton';
+import { DraftHeader } from './DraftHeader';
+import type { DraftStore } from './draftStore';
+import { SegmentCard } from './SegmentCard';
+import { useSegmentActions } from './useSegmentActions';
+import type { Segment } from '../../domain/workout/segment';
+import { sizes, spacing } from '../../theme/tokens';
+import { commonStyles } from '../../ui/commonStyles';
+import { UndoSnackbar } from '../app/UndoSnackbar';
+
+/** The list's own pan activates in any direction, and would take iOS's back swipe. */
+const DRAG_ACTIVATION_OFFSET = 8;
+
+interface DraftListProps {
+  draftStore: DraftStore;
+  listRef: RefObject<FlatList<Segment> | null>;
+  opensAtEnd: boolean;
+}
+
+/** The scrolling part of the Builder: the name, the segments and "Add segment". */
+export function DraftList({ draftStore, listRef, opensAtEnd }: DraftListProps): ReactElement {
+  const segments = useStore(draftStore, (state) => state.segments);
+  const { moveSegment, putSegment } = draftStore.getState();
+  const performAction = useSegmentActions(draftStore);
+  const isScrollPending = useRef(opensAtEnd);
+  const [panGesture] = useState(() =>
+    Gesture.Pan().activeOffsetY([-DRAG_ACTIVATION_OFFSET, DRAG_ACTIVATION_OFFSET]),
+  );
+
+  function appendSegment(segment: Segment): void {
+    isScrollPending.current = true;
+    putSegment(segment);
+  }
+
+  function scrollToAppendedSegment(_width: number, contentHeight: number): void {
+    if (isScrollPending.current) listRef.current?.scrollToOffset({ offset: contentHeight });
+    isScrollPending.current = false;
+  }
+
+  return (
+    <View style={commonStyles.fill}>
+      <ReorderableList
+        ref={listRef}
+        testID="segment-list"
+        data={segments}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => (
+          <SegmentCard
+            segment={item}
+            isFirst={index === 0}
+            isLast={index === segments.length - 1}
+            onAction={performAction}
+          />
+        )}
+        ListHeaderComponent={<DraftHeader draftStore={draftStore} />}
+        ListFooterComponent={<AddSegmentButton onAdd={appendSegment} />}
+        panGesture={panGesture}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        onReorder={({ from, to }) => moveSegment(from, to)}
+        onContentSizeChange={scrollToAppendedSegment}
+        contentContainerStyle={[commonStyles.contentColumn, styles.content]}
+      />
+      <UndoSnackbar style={styles.undo} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // "Add segment" can scroll clear of the Undo offer.
+  content: { paddingBottom: sizes.button + spacing.lg },
+  undo: { left: spacing.lg, right: spacing.lg, bottom: spacing.sm },
+});
