@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { MODE_NAMES } from '../domain/workout/segment';
 import { useSettingsStore, useStores } from '../features/app/appContext';
 import { useRunLauncher } from '../features/run/useRunLauncher';
+import { SaveButtons } from '../features/setup/SaveButtons';
 import { SegmentForm } from '../features/setup/SegmentForm';
 import type { StackScreenProps } from '../navigation/routes';
 import { Button } from '../ui/Button';
@@ -26,6 +27,7 @@ export function ModeSetupScreen({
         <SegmentForm segment={segment} onChange={setModeValues} />
       </ScreenScroll>
       <ScreenFooter>
+        <SaveButtons segment={segment} />
         <Button
           label="Start"
           icon="play"
