@@ -12,6 +12,10 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/__tests__/*.test.tsx', '<rootDir>/src/services/**/__tests__/*.test.ts'],
+    testPathIgnorePatterns: [
+      '/node_modules/',
+      `\\.${platform === 'ios' ? 'android' : 'ios'}\\.test\\.`,
+    ],
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/test-support/mockNativeUi.ts',

@@ -1,17 +1,18 @@
 import type { Page } from '@playwright/test';
 
-const PHONE_SIZE = { width: 390, height: 844 };
+const NO_INSETS = { top: 0, bottom: 0, left: 0, right: 0 };
 
+/** The insets are those of an iPhone SE, an iPhone 14 and an iPad Air. */
 const PORTRAIT_SIZES = {
-  small: { width: 320, height: 568 },
-  tablet: { width: 820, height: 1180 },
-  phone: PHONE_SIZE,
+  small: { width: 320, height: 568, insets: { top: 20 } },
+  tablet: { width: 820, height: 1180, insets: { top: 24, bottom: 20 } },
+  phone: { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
 };
 
 const LANDSCAPE_SIZES = {
-  landscape: { width: 844, height: 390 },
-  'small-landscape': { width: 568, height: 320 },
-  'tablet-landscape': { width: 1180, height: 820 },
+  landscape: { width: 844, height: 390, insets: { left: 47, right: 47, bottom: 21 } },
+  'small-landscape': { width: 568, height: 320, insets: {} },
+  'tablet-landscape': { width: 1180, height: 820, insets: { top: 24, bottom: 20 } },
 };
 
 /** The states of Run, Scoreboard and Clock mode. On a phone, the other screens do not rotate. */
@@ -27,8 +28,12 @@ export async function forEachWindowSize(
   inspectSize: (sizeName: string) => Promise<unknown>,
 ): Promise<void> {
   const sizes = { ...(ROTATING_STATE.test(stateName) && LANDSCAPE_SIZES), ...PORTRAIT_SIZES };
+  const devTools = await page.context().newCDPSession(page);
   await page.waitForTimeout(SETTLE_MS);
-  for (const [sizeName, size] of Object.entries(sizes)) {
+  for (const [sizeName, { insets, ...size }] of Object.entries(sizes)) {
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', {
+      insets: { ...NO_INSETS, ...insets },
+    });
     await page.setViewportSize(size);
     await page.waitForTimeout(SETTLE_MS);
     await inspectSize(sizeName);

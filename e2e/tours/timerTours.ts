@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { createRunRecords } from '../../test-support/storedRun';
 import type { Tour } from './tour';
 import { createRounds, createCountdown, createStopwatch } from '../../test-support/segments';
 import { enterDigits, openApp, setFields, skipTime, startMode, tap } from '../support/app';
@@ -20,26 +21,7 @@ async function openClass(page: Page, name: string, stationNames: string[]): Prom
     createCountdown(300, { label: stationNames.length ? LONG_NAME : 'Cool-down' }),
     createStopwatch(stationNames.length ? null : 120),
   ];
-  await openApp(page, {
-    runDefinition: {
-      id: 'run',
-      name,
-      kind: 'training',
-      workoutId: null,
-      segments,
-      fixedWarnSec: null,
-    },
-    runSnapshot: {
-      runId: 'run',
-      wallTimeMs: 0,
-      status: 'paused',
-      segmentIndex: 0,
-      phaseIndex: 0,
-      addedMs: 0,
-      phaseElapsedMs: 0,
-      priorElapsedMs: 0,
-    },
-  });
+  await openApp(page, createRunRecords(segments, name));
 }
 
 export const TIMER_TOURS: Record<string, Tour> = {
@@ -115,6 +97,8 @@ export const TIMER_TOURS: Record<string, Tour> = {
     await inspectState('run-long-round');
     await skipTime(page, 7_800_000);
     await inspectState('run-done');
+    await tap(page, 'Close');
+    await inspectState('home-alerts-offer');
   },
 
   async settings(page, inspectState) {

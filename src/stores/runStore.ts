@@ -95,7 +95,8 @@ export function createRunStore(
     }
 
     function replaceRun(cause: RunChangeCause, run: RunState | null): void {
-      if (undoRun) messageStore.getState().dismissUndo();
+      const { undoOffer, dismissUndo } = messageStore.getState();
+      if (undoOffer?.onUndo === undoControl) dismissUndo();
       undoRun = null;
       set({ run, cause });
     }

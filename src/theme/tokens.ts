@@ -9,7 +9,7 @@ export const colors = {
   backdrop: 'rgba(0, 0, 0, 0.66)',
   text: '#F5F7FA',
   secondaryText: '#A3A9B4',
-  redText: '#FF6B63',
+  redText: '#FF6E66',
   accent: '#F58A2A',
   onAccent: '#1B1208',
   accentFill: 'rgba(245, 138, 42, 0.16)',

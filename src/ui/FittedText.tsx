@@ -31,6 +31,11 @@ function getRelativeWidth(text: string): number {
   return width;
 }
 
+/** Returns the proportions of a container that `text` fills in both directions. */
+export function getFittedAspectRatio(text: string): number {
+  return getRelativeWidth(text) / DIGIT_HEIGHT;
+}
+
 /**
  * Digits or a capitalized word, as large as the measured container allows. The text keeps its full
  * line height and overflows the container with empty space, because a smaller line clips glyphs.

@@ -16,9 +16,10 @@ export function describeSegment(segment: Segment): string {
   return `${sets}${rounds} × ${work}${rest}`;
 }
 
-export function describeSetsAndStations({ setCount, stationNames }: Segment): string {
+/** Returns undefined when the segment uses neither. */
+export function describeSetsAndStations({ setCount, stationNames }: Segment): string | undefined {
   const parts = [];
   if (setCount > 1) parts.push(formatCount(setCount, 'set'));
   if (stationNames.length > 0) parts.push(formatCount(stationNames.length, 'station'));
-  return parts.join(' · ') || 'Off';
+  return parts.join(' · ') || undefined;
 }

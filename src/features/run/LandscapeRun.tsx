@@ -45,7 +45,7 @@ export function LandscapeRun({ isLocked, onLockChange }: RunLockProps): ReactEle
     <View style={[styles.layout, !isTablet && styles.sideBySide]}>
       <View style={commonStyles.fill}>
         <RunPanel
-          renderHeaderCenter={(color) => <SegmentLine color={color} />}
+          renderHeaderCenter={(color) => <SegmentLine prefersStation color={color} />}
           renderFooter={renderPanelFooter}
         />
         {!isLocked && <UndoSnackbar style={styles.snackbar} />}

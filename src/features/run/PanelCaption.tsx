@@ -18,23 +18,25 @@ export function PanelCaption({ color }: { color: string }): ReactElement {
   }));
   const variant = isSmall ? 'displaySmall' : 'displayMedium';
 
-  if (isPaused) {
-    return (
+  return (
+    <View style={styles.caption}>
       <View style={styles.line}>
-        <Icon name="pause" />
-        <Text variant={variant} color={colors.text}>
-          PAUSED
+        {isPaused && <Icon name="pause" />}
+        <Text
+          variant={variant}
+          color={isPaused ? colors.text : color}
+          numberOfLines={isLandscape || isSmall ? 1 : 2}
+        >
+          {isPaused ? 'PAUSED' : activity}
         </Text>
       </View>
-    );
-  }
-  return (
-    <View style={isLandscape ? styles.line : styles.lines}>
-      <Text variant={variant} color={color} numberOfLines={isLandscape || isSmall ? 1 : 2}>
-        {activity}
-      </Text>
-      {followingStation && (
-        <Text variant="displaySmall" color={color} numberOfLines={1}>
+      {followingStation && !isLandscape && (
+        <Text
+          variant={isSmall ? 'label' : 'displaySmall'}
+          isCompact
+          color={color}
+          numberOfLines={1}
+        >
           {`Up next: ${followingStation}`}
         </Text>
       )}
@@ -43,6 +45,6 @@ export function PanelCaption({ color }: { color: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  line: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  lines: { flexShrink: 1 },
+  caption: { flexShrink: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

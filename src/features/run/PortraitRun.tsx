@@ -84,7 +84,7 @@ function PortraitControls(): ReactElement {
 const styles = StyleSheet.create({
   layout: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.sm },
   smallLayout: { gap: spacing.xs, paddingHorizontal: 0 },
-  captionLine: { minHeight: sizes.minTarget },
+  captionLine: { minHeight: sizes.minTarget, marginBottom: spacing.xs },
   lock: { marginRight: -spacing.sm },
   overview: { paddingHorizontal: spacing.xs, gap: 2 },
   controls: { height: 162, gap: spacing.md },

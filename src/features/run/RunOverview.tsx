@@ -3,7 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { SegmentListSheet } from './SegmentListSheet';
 import { useRun } from './useRun';
-import { formatSegmentPosition, getNextSegmentName } from '../../domain/run/runLabels';
+import {
+  formatSegmentPosition,
+  getFollowingStationName,
+  getNextSegmentName,
+} from '../../domain/run/runLabels';
 import { colors, sizes, spacing } from '../../theme/tokens';
 import { commonStyles } from '../../ui/commonStyles';
 import { useShowOverlay } from '../../ui/overlays';
@@ -11,10 +15,20 @@ import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { Timeline } from '../timeline/Timeline';
 
-/** "Segment 3/4" and the name of the next segment. */
-export function SegmentLine({ color }: { color?: string }): ReactElement {
+interface SegmentLineProps {
+  color?: string;
+  /** Names the next station instead of the next segment, where the layout has one line for both. */
+  prefersStation?: boolean;
+}
+
+/** "Segment 3/4" and what comes next. */
+export function SegmentLine({ color, prefersStation }: SegmentLineProps): ReactElement {
   const [position, nextName] = useRun(
-    (run) => [formatSegmentPosition(run), getNextSegmentName(run)] as const,
+    (run) =>
+      [
+        formatSegmentPosition(run),
+        (prefersStation && getFollowingStationName(run)) || getNextSegmentName(run),
+      ] as const,
   );
   return (
     <View style={[commonStyles.spacedRow, styles.segmentLine]}>
@@ -69,7 +83,7 @@ export function TimelineButton({ disabled }: { disabled: boolean }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  segmentLine: { flexShrink: 1 },
+  segmentLine: { flexShrink: 1, overflow: 'hidden' },
   fixedText: { flexShrink: 0 },
   timeline: { minHeight: sizes.minTarget, justifyContent: 'center', gap: spacing.sm },
 });

@@ -23,7 +23,7 @@ export function RunPanel({ renderHeaderCenter, renderFooter }: RunPanelProps): R
       <View style={[edgeStyle, styles.header]}>
         <PanelHeader color={contentColor}>{renderHeaderCenter?.(contentColor)}</PanelHeader>
       </View>
-      <View style={[styles.digits, isSmall && styles.tightDigits]}>
+      <View style={[styles.digits, isSmall && isLandscape && styles.tightDigits]}>
         <RunDigits testID="run-time" color={contentColor} />
       </View>
       <View style={[edgeStyle, styles.footer]}>{renderFooter(contentColor)}</View>
@@ -37,6 +37,6 @@ const styles = StyleSheet.create({
   tightEdge: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   header: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
   footer: { paddingTop: spacing.xs },
-  digits: { flex: 1, marginHorizontal: spacing.md },
-  tightDigits: { marginHorizontal: spacing.xs },
+  digits: { flex: 1, marginHorizontal: spacing.md, marginVertical: spacing.xs },
+  tightDigits: { marginHorizontal: spacing.xs, marginVertical: 0 },
 });

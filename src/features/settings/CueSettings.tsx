@@ -47,7 +47,9 @@ export function CueSettings(): ReactElement {
         />
         <SwitchRow
           title="Announcements"
-          detail={settings.sound ? 'Says the round and what it is' : 'Turn on Beeps to hear them'}
+          detail={
+            settings.sound ? 'Says the round, segment or station' : 'Turn on Beeps to hear them'
+          }
           isOn={settings.announcements}
           onChange={(announcements) => updateSettings({ announcements })}
         />

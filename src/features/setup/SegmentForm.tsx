@@ -24,6 +24,7 @@ interface SegmentFormProps {
 /** The fields of a segment's mode, for Mode Setup and the segment sheet. Every value is valid. */
 export function SegmentForm({ segment, onChange }: SegmentFormProps): ReactElement {
   const showOverlay = useShowOverlay();
+  const setsText = describeSetsAndStations(segment);
   return (
     <>
       <PresetChips segment={segment} onChange={onChange} />
@@ -36,7 +37,8 @@ export function SegmentForm({ segment, onChange }: SegmentFormProps): ReactEleme
         <RowGroup>
           <PressableRow
             title="Sets and stations"
-            value={describeSetsAndStations(segment)}
+            detail={setsText}
+            value={setsText ? undefined : 'Off'}
             onPress={() => showOverlay(<SetsSheet initialSegment={segment} onChange={onChange} />)}
           />
         </RowGroup>

@@ -22,7 +22,7 @@ interface StationListProps {
 }
 
 function getStationHint(stationCount: number, rounds: number): string {
-  if (stationCount === 0) return 'Name what happens in each round, and the timer calls it out.';
+  if (stationCount === 0) return 'Name what happens in each round, and the timer shows it.';
   if (stationCount === rounds) return 'One station for each round.';
   const outcome = stationCount < rounds ? 'the list repeats' : 'the last stations are left out';
   return `With ${formatCount(rounds, 'round')} in a set, ${outcome}.`;

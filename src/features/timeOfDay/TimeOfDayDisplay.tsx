@@ -1,55 +1,75 @@
 import { intlFormat } from 'date-fns/intlFormat';
 import { lightFormat } from 'date-fns/lightFormat';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useWallTime } from './useWallTime';
 import { formatTimeOfDay } from '../../domain/timeOfDay';
 import { colors, spacing } from '../../theme/tokens';
 import { commonStyles } from '../../ui/commonStyles';
-import { FittedText } from '../../ui/FittedText';
+import { FittedText, getFittedAspectRatio } from '../../ui/FittedText';
 import { Text } from '../../ui/Text';
 import { useWindowLayout } from '../../ui/useWindowLayout';
 import { useSettingsStore } from '../app/appContext';
+import { useWallTime } from './useWallTime';
+
+/** The width of the seconds beside the digits in landscape, as a multiple of the digits' height. */
+const SUFFIX_WIDTH_RATIO = 0.5;
 
 export function TimeOfDayDisplay(): ReactElement {
   const date = useWallTime();
   const clock24h = useSettingsStore((state) => state.settings.clock24h);
   const { isLandscape } = useWindowLayout();
   const time = formatTimeOfDay(date, clock24h);
+  const aspectRatio = getFittedAspectRatio(time);
+  const suffixStyle = isLandscape ? styles.sideSuffixText : styles.lowerSuffixText;
 
   return (
     <View style={styles.display}>
-      <View style={isLandscape ? styles.landscapeTime : styles.portraitTime}>
-        <FittedText
-          testID="time-of-day"
-          text={time}
-          style={isLandscape ? styles.landscapeDigits : styles.portraitDigits}
-        />
-        <View style={isLandscape ? styles.landscapeSuffix : styles.portraitSuffix}>
+      <View
+        style={
+          isLandscape
+            ? [styles.sideBySide, { aspectRatio: aspectRatio + SUFFIX_WIDTH_RATIO }]
+            : styles.stacked
+        }
+      >
+        <View style={isLandscape ? { flex: aspectRatio } : { aspectRatio }}>
+          <FittedText testID="time-of-day" text={time} />
+        </View>
+        <View style={isLandscape ? styles.sideSuffix : styles.lowerSuffix}>
           {!clock24h && (
-            <FittedText
-              text={lightFormat(date, 'a')}
-              color={colors.secondaryText}
-              style={styles.suffixText}
-            />
+            <View style={suffixStyle}>
+              <FittedText text={lightFormat(date, 'a')} color={colors.secondaryText} />
+            </View>
           )}
-          <FittedText
-            testID="time-of-day-seconds"
-            text={lightFormat(date, 'ss')}
-            color={colors.accent}
-            style={styles.suffixText}
-          />
+          <View style={suffixStyle}>
+            <FittedText
+              testID="time-of-day-seconds"
+              text={lightFormat(date, 'ss')}
+              color={colors.accent}
+            />
+          </View>
         </View>
       </View>
-      <Text
-        variant="heading"
-        color={colors.secondaryText}
-        style={[commonStyles.centeredText, styles.date]}
-      >
-        {intlFormat(date, { weekday: 'long', day: 'numeric', month: 'long' })}
-      </Text>
+      <DateText dayStartMs={new Date(date).setHours(0, 0, 0, 0)} />
     </View>
+  );
+}
+
+function DateText({ dayStartMs }: { dayStartMs: number }): ReactElement {
+  // Hermes builds each Intl formatter through the platform, which is too slow for every second.
+  const text = useMemo(
+    () => intlFormat(dayStartMs, { weekday: 'long', day: 'numeric', month: 'long' }),
+    [dayStartMs],
+  );
+  return (
+    <Text
+      isCompact
+      variant="heading"
+      color={colors.secondaryText}
+      style={[commonStyles.centeredText, styles.date]}
+    >
+      {text}
+    </Text>
   );
 }
 
@@ -58,23 +78,14 @@ const styles = StyleSheet.create({
     flex: 1,
     justifyContent: 'center',
     gap: spacing.xl,
-    padding: spacing.sm,
+    paddingHorizontal: spacing.lg,
     paddingBottom: spacing.xxl,
   },
-  landscapeTime: {
-    flexDirection: 'row',
-    flexShrink: 1,
-    gap: spacing.lg,
-    aspectRatio: 3.6,
-    maxWidth: '100%',
-    alignSelf: 'center',
-    width: '100%',
-  },
-  portraitTime: { gap: spacing.xxl },
-  landscapeDigits: { flex: 6 },
-  portraitDigits: { flex: 0, flexBasis: 'auto', width: '100%', aspectRatio: 2.6 },
-  landscapeSuffix: { flex: 1, justifyContent: 'flex-end', gap: spacing.lg },
-  portraitSuffix: { flexDirection: 'row-reverse', justifyContent: 'center', gap: spacing.lg },
-  suffixText: { flex: 0, flexBasis: 'auto', width: 84, height: 60 },
-  date: { textTransform: 'uppercase', letterSpacing: 2 },
+  sideBySide: { flexDirection: 'row', flexShrink: 1, width: '100%', gap: spacing.md },
+  stacked: { gap: spacing.xxl },
+  sideSuffix: { flex: SUFFIX_WIDTH_RATIO, justifyContent: 'flex-end', gap: spacing.lg },
+  lowerSuffix: { flexDirection: 'row-reverse', justifyContent: 'center', gap: spacing.lg },
+  sideSuffixText: { aspectRatio: 1.4 },
+  lowerSuffixText: { width: '24%', aspectRatio: 1.4 },
+  date: { flexShrink: 0, textTransform: 'uppercase', letterSpacing: 2 },
 });
