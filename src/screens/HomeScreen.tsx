@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { ClockChip } from '../features/device/ClockChip';
+import { FavouritesStrip } from '../features/home/FavouritesStrip';
 import { ModeGrid } from '../features/home/ModeGrid';
 import { RoundAlertsOffer } from '../features/roundAlerts/RoundAlertsOffer';
 import { Screen, ScreenScroll } from '../ui/Screen';
@@ -19,6 +20,7 @@ export function HomeScreen(): ReactElement {
       />
       <ScreenScroll>
         <RoundAlertsOffer />
+        <FavouritesStrip />
         <ModeGrid />
       </ScreenScroll>
     </Screen>

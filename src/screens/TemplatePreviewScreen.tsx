@@ -1,12 +1,28 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '../ui/Screen';
+import { getTemplate } from '../domain/library/templates';
+import { AddTemplateButton } from '../features/templates/AddTemplateButton';
+import { TemplateDetails } from '../features/templates/TemplateDetails';
+import { TotalSummary } from '../features/timeline/TotalSummary';
+import type { StackScreenProps } from '../navigation/routes';
+import { Screen, ScreenFooter, ScreenScroll } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 
-export function TemplatePreviewScreen(): ReactElement {
+export function TemplatePreviewScreen({
+  route,
+  navigation,
+}: StackScreenProps<'TemplatePreview'>): ReactElement {
+  const template = getTemplate(route.params.templateName);
   return (
     <Screen>
-      <ScreenHeader title="TemplatePreview" />
+      <ScreenHeader title={template.name} onBack={() => navigation.goBack()} />
+      <ScreenScroll>
+        <TemplateDetails template={template} />
+      </ScreenScroll>
+      <ScreenFooter>
+        <TotalSummary segments={template.segments} />
+        <AddTemplateButton template={template} />
+      </ScreenFooter>
     </Screen>
   );
 }

@@ -99,6 +99,24 @@ export function describeAdditions(plan: ImportPlan): string {
     .join(' and ');
 }
 
+/** Says what `plan` adds, renames and skips, in sentences for the user. */
+export function describeImport(plan: ImportPlan): string {
+  const renameCount = filterEntries(plan, 'rename').length;
+  const skipCount = filterEntries(plan, 'skip').length;
+  const renames = renameCount > 0 ? `, ${renameCount} under a new name` : '';
+  const skips = skipCount > 0 ? ` Skips ${skipCount} that you already have.` : '';
+  return `Adds ${describeAdditions(plan)}${renames}.${skips} Nothing is overwritten.`;
+}
+
+/** Lists the renamed entries first and the skipped ones last, so a long list buries no rename. */
+export function listImportEntries(plan: ImportPlan): ImportEntry[] {
+  return (['rename', 'add', 'skip'] as const).flatMap((action) => filterEntries(plan, action));
+}
+
+function filterEntries(plan: ImportPlan, action: ImportEntry['action']): ImportEntry[] {
+  return [...plan.workouts, ...plan.exercises].filter((entry) => entry.action === action);
+}
+
 /** Creates the items that `entries` add. Each gets a new ID, so none can replace a stored record. */
 export function createImportedItems<Item extends LibraryItem>(
   entries: ImportEntry<Item>[],

@@ -29,6 +29,8 @@ export interface Library {
   exercises: Exercise[];
 }
 
+export type ListName = keyof Library;
+
 export function isWorkout(item: LibraryItem): item is Workout {
   return 'segments' in item;
 }

@@ -121,3 +121,9 @@ export const WORKOUT_TEMPLATES: readonly WorkoutTemplate[] = [
     ],
   },
 ];
+
+export function getTemplate(name: string): WorkoutTemplate {
+  const template = WORKOUT_TEMPLATES.find((candidate) => candidate.name === name);
+  if (!template) throw new RangeError(`name "${name}" is not in WORKOUT_TEMPLATES`);
+  return template;
+}
