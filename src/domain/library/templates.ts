@@ -61,7 +61,7 @@ export const WORKOUT_TEMPLATES: readonly WorkoutTemplate[] = [
       createDrill('randori', 'Heavy bag', { rounds: 4, workSec: 180, restSec: 60 }),
       createBlock('Pair up', 2),
       createDrill('randori', 'Pads', { rounds: 4, workSec: 180, restSec: 60 }),
-      createDrill('tabata', 'Core', {}),
+      createDrill('interval', 'Core', {}),
       createBlock('Cool-down', 5),
     ],
   },
@@ -104,13 +104,13 @@ export const WORKOUT_TEMPLATES: readonly WorkoutTemplate[] = [
   {
     id: 'conditioning',
     name: 'Fight conditioning',
-    description: 'Sprints, ten minutes on the minute and a Tabata finisher.',
+    description: 'Sprints, eight minutes on the minute and a Tabata finisher.',
     segments: [
       createBlock('Warm-up', 6),
-      createDrill('interval', 'Sprints', { rounds: 8, workSec: 15, restSec: 45 }),
+      createDrill('interval', 'Sprints', { rounds: 5, workSec: 20, restSec: 60 }),
       createBlock('Recover', 2),
       createDrill('interval', 'Every minute', {
-        rounds: 10,
+        rounds: 8,
         workSec: 60,
         restSec: 0,
         stationNames: ['10 sprawls', '15 jump squats'],

@@ -57,10 +57,10 @@ describe('templates', () => {
     expect(WORKOUT_TEMPLATES.map(({ id, segments }) => [id, describeSegments(segments)])).toEqual([
       ['judo', '76:30 · 7 segments'],
       ['bjj', '60:00 · 5 segments'],
-      ['boxing', '60:35 · 8 segments'],
+      ['boxing', '61:25 · 8 segments'],
       ['kids', '43:45 · 7 segments'],
       ['circuit', '31:30 · 3 segments'],
-      ['conditioning', '36:50 · 7 segments'],
+      ['conditioning', '33:15 · 7 segments'],
     ]);
   });
 
