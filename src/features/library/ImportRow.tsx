@@ -16,7 +16,7 @@ const ACTION_TAGS = {
 function describeEntry({ item, action }: ImportEntry): string {
   const kind = isWorkout(item) ? 'Workout' : 'Exercise';
   if (action === 'skip') return `${kind} · already saved`;
-  if (action === 'rename') return `${kind} · the name ${item.name} is taken`;
+  if (action === 'rename') return `${kind} · was “${item.name}”`;
   return `${kind} · ${describeSegments(getItemSegments(item))}`;
 }
 

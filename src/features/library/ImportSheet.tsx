@@ -50,6 +50,7 @@ export function ImportSheet({ incoming, plan, onImported }: ImportSheetProps): R
           <BottomSheetFlatList
             enableFooterMarginAdjustment
             data={entries}
+            windowSize={5}
             renderItem={({ item }: ListRenderItemInfo<ImportEntry>) => <ImportRow entry={item} />}
             ListHeaderComponent={summary}
             ListHeaderComponentStyle={styles.summary}

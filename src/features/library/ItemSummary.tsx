@@ -10,11 +10,12 @@ import { IconBadge } from '../../ui/IconBadge';
 import { Text } from '../../ui/Text';
 import { Timeline } from '../timeline/Timeline';
 
-/** Above this font scale, the name needs the width of the icon. */
-const MAX_ICON_FONT_SCALE = 1.3;
+/** In a narrower window, measured relative to the font scale, the name needs the icon's space. */
+const MIN_WIDTH_WITH_ICON = 330;
 
 interface ItemSummaryProps {
   name: string;
+  maxNameLines?: number;
   segments: readonly Segment[];
   icon?: IconName;
   description?: string;
@@ -24,18 +25,21 @@ interface ItemSummaryProps {
 /** The content of a card for a workout, an exercise or a template. Not pressable itself. */
 export function ItemSummary({
   name,
+  maxNameLines,
   segments,
   icon,
   description,
   trailing,
 }: ItemSummaryProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   return (
     <View style={styles.summary}>
       <View style={commonStyles.row}>
-        {icon && fontScale <= MAX_ICON_FONT_SCALE && <IconBadge icon={icon} />}
+        {icon && width / fontScale >= MIN_WIDTH_WITH_ICON && <IconBadge icon={icon} />}
         <View style={styles.texts}>
-          <Text variant="strong">{name}</Text>
+          <Text variant="strong" numberOfLines={maxNameLines}>
+            {name}
+          </Text>
           <Text variant="detail" color={colors.secondaryText}>
             {describeSegments(segments)}
           </Text>
@@ -50,5 +54,5 @@ export function ItemSummary({
 
 const styles = StyleSheet.create({
   summary: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.md, padding: 14 },
-  texts: { flex: 1, gap: 2 },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });

@@ -23,12 +23,12 @@ export function useCreateItem(list: ListName): () => void {
 
   return () => {
     if (list === 'workouts') return navigation.navigate('Builder', {});
-    const { modeValues } = settingsStore.getState();
+    const { modeValues, settings } = settingsStore.getState();
     const items = TIMER_MODES.map((mode) => ({
       label: MODE_NAMES[mode],
       detail: describeSegment(modeValues[mode]),
       icon: MODE_ICONS[mode],
-      onPress: () => showExerciseSheet(modeValues[mode]),
+      onPress: () => showExerciseSheet({ ...modeValues[mode], prepSec: settings.defaultPrepSec }),
     }));
     showOverlay(<MenuSheet title="Pick a mode" items={items} />);
   };
