@@ -38,7 +38,7 @@ export function AddSegmentButton({ onAdd }: { onAdd: (segment: Segment) => void 
     return {
       label: 'Saved exercise',
       detail: isEmpty
-        ? 'None yet. Save one from any mode on Home.'
+        ? 'None in your library yet'
         : `${formatCount(exercises.length, 'exercise')} in your library`,
       icon: 'albums',
       disabled: isEmpty,

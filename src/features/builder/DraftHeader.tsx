@@ -20,7 +20,7 @@ export function DraftHeader({ draftStore }: { draftStore: DraftStore }): ReactEl
     <View style={styles.header}>
       <TextField
         label="Name"
-        placeholder="Name this workout"
+        placeholder="Workout name"
         value={name}
         error={errors.name}
         onChangeText={setName}

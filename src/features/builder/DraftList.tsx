@@ -17,9 +17,13 @@ import { UndoSnackbar } from '../app/UndoSnackbar';
 /** The list's own pan activates in any direction, and would take iOS's back swipe. */
 const DRAG_ACTIVATION_OFFSET = 8;
 
+/** A list of unmeasured rows can open at its end only by rendering them all. */
+const MAX_INITIAL_ROW_COUNT = 50;
+
 interface DraftListProps {
   draftStore: DraftStore;
   listRef: RefObject<FlatList<Segment> | null>;
+  /** The draft opens with a segment appended to a saved workout. */
   opensAtEnd: boolean;
 }
 
@@ -28,7 +32,8 @@ export function DraftList({ draftStore, listRef, opensAtEnd }: DraftListProps): 
   const segments = useStore(draftStore, (state) => state.segments);
   const { moveSegment, putSegment } = draftStore.getState();
   const performAction = useSegmentActions(draftStore);
-  const isScrollPending = useRef(opensAtEnd);
+  const [rendersAllRows] = useState(opensAtEnd && segments.length <= MAX_INITIAL_ROW_COUNT);
+  const isScrollPending = useRef(rendersAllRows);
   const [panGesture] = useState(() =>
     Gesture.Pan().activeOffsetY([-DRAG_ACTIVATION_OFFSET, DRAG_ACTIVATION_OFFSET]),
   );
@@ -60,6 +65,7 @@ export function DraftList({ draftStore, listRef, opensAtEnd }: DraftListProps): 
         )}
         ListHeaderComponent={<DraftHeader draftStore={draftStore} />}
         ListFooterComponent={<AddSegmentButton onAdd={appendSegment} />}
+        initialNumToRender={rendersAllRows ? MAX_INITIAL_ROW_COUNT : undefined}
         panGesture={panGesture}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

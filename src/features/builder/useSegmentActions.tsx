@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 
 import type { DraftStore } from './draftStore';
 import { SegmentEditor } from './SegmentEditor';
-import { getSegmentName, type Segment } from '../../domain/workout/segment';
+import type { Segment } from '../../domain/workout/segment';
 import type { MenuItem } from '../../ui/MenuSheet';
 import { useShowOverlay } from '../../ui/overlays';
 import { useServices, useStores } from '../app/appContext';
@@ -50,9 +50,7 @@ export function useSegmentActions(draftStore: DraftStore): PerformSegmentAction 
           draft.removeSegment(segment.id);
           return messageStore
             .getState()
-            .offerUndo(`${getSegmentName(segment)} deleted`, () =>
-              draft.insertSegment(segment, index),
-            );
+            .offerUndo(`Segment ${index + 1} deleted`, () => draft.insertSegment(segment, index));
       }
     },
     [createId, draftStore, messageStore, screenReader, showOverlay],

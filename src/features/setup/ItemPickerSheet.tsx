@@ -9,7 +9,7 @@ import { describeSegments, isWorkout, type LibraryItem } from '../../domain/libr
 import { describeSegment } from '../../domain/workout/describeSegment';
 import { colors, spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
-import type { IconName } from '../../ui/Icon';
+import { Icon, type IconName } from '../../ui/Icon';
 import { IconBadge } from '../../ui/IconBadge';
 import { useCloseOverlay } from '../../ui/overlays';
 import { PressableRow } from '../../ui/Row';
@@ -43,6 +43,7 @@ export function ItemPickerSheet<Item extends LibraryItem>({
         title={item.name}
         detail={detail}
         leading={<IconBadge icon={icon} />}
+        trailing={<Icon name="add" color={colors.accent} />}
         onPress={() => {
           close();
           onPick(item);
@@ -64,7 +65,14 @@ export function ItemPickerSheet<Item extends LibraryItem>({
         />
       )}
       {isSearchable(items) && (
-        <TextField isInSheet label="Search" value={query} onChangeText={setQuery} />
+        <TextField
+          isInSheet
+          label="Search"
+          placeholder="Part of a name"
+          autoCorrect={false}
+          value={query}
+          onChangeText={setQuery}
+        />
       )}
     </View>
   );

@@ -25,15 +25,11 @@ export function SaveButtons({ segment }: { segment: Segment }): ReactElement {
     function saveExercise(name: string): string | null {
       const errors = libraryStore.getState().saveExercise({ id, name, segment });
       if (errors) return errors.name ?? errors.segments;
-      messageStore.getState().showToast(`${name} saved to your library`, 'success');
+      messageStore.getState().showToast('Exercise saved to your library', 'success');
       return null;
     }
     showOverlay(
-      <NameSheet
-        title="Save as exercise"
-        placeholder="Name this exercise"
-        onSubmit={saveExercise}
-      />,
+      <NameSheet title="Save as exercise" placeholder="Exercise name" onSubmit={saveExercise} />,
     );
   }
 
