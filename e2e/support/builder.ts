@@ -1,0 +1,32 @@
+import type { Page } from '@playwright/test';
+
+import { openApp, setFields, tap } from './app';
+import type { Library } from '../../src/domain/library/libraryItem';
+import { getItemKey } from '../../src/storage/libraryRecords';
+
+export async function openAppWith(page: Page, { workouts, exercises }: Library): Promise<void> {
+  const items = [...workouts, ...exercises];
+  await openApp(page, Object.fromEntries(items.map((item) => [getItemKey(item), item])));
+}
+
+export async function openNewWorkout(page: Page): Promise<void> {
+  await tap(page, 'Library', 'tab');
+  await tap(page, /^(Create|New workout)$/);
+}
+
+export async function editWorkout(page: Page, name: string): Promise<void> {
+  await tap(page, 'Library', 'tab');
+  await page.getByText(name).filter({ visible: true }).last().click({ delay: 700 });
+  await tap(page, 'Edit');
+}
+
+export async function typeText(page: Page, label: string, text: string): Promise<void> {
+  await page.getByRole('textbox', { name: label }).fill(text);
+}
+
+export async function addSegment(page: Page, modeName: string, digitsByField = {}): Promise<void> {
+  await tap(page, 'Add segment');
+  await tap(page, modeName);
+  await setFields(page, digitsByField);
+  await tap(page, 'Add');
+}

@@ -1,0 +1,61 @@
+/** Drives the Builder of the rendered app. */
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { getControl, launchApp, setFields, settle, tap } from './app';
+import { createFakePhone, type FakePhone } from './fakePhone';
+import { createSampleLibrary, writeLibrary } from '../dev/sampleLibrary';
+import type { Library, LibraryItem } from '../src/domain/library/libraryItem';
+
+export async function launchAppWith(library: Library): Promise<FakePhone> {
+  const phone = createFakePhone();
+  await writeLibrary(phone.keyValueStore, library);
+  phone.keyValueStore.writtenKeys.length = 0;
+  return launchApp(phone);
+}
+
+export async function openNewWorkout(): Promise<void> {
+  await tap('Library', 'tab');
+  await tap(/^(Create|New workout)$/);
+}
+
+export async function chooseWorkoutAction(workoutName: string, action: string): Promise<void> {
+  await tap('Library', 'tab');
+  fireEvent(getControl(workoutName), 'longPress');
+  await settle();
+  await tap(action);
+}
+
+/** Opens "Tuesday Judo": Warm-up, Uchikomi, Randori and Cool-down, 53:00 in total. */
+export async function openSampleWorkout(): Promise<FakePhone> {
+  const phone = await launchAppWith(createSampleLibrary());
+  await chooseWorkoutAction('Tuesday Judo', 'Edit');
+  return phone;
+}
+
+export async function addSegment(modeName: string, digitsByField = {}): Promise<void> {
+  await tap('Add segment');
+  await tap(modeName);
+  await setFields(digitsByField);
+  await tap('Add');
+}
+
+export async function chooseSegmentAction(segmentName: string, action: string): Promise<void> {
+  await tap(`Options for ${segmentName}`);
+  await tap(action);
+}
+
+export function readSegmentNames(): string[] {
+  return screen
+    .queryAllByLabelText(/^Options for /)
+    .map(({ props }) => String(props.accessibilityLabel).replace('Options for ', ''));
+}
+
+export function readStoredItems(phone: FakePhone, kind: 'workout' | 'exercise'): LibraryItem[] {
+  return [...phone.keyValueStore.values]
+    .filter(([key]) => key.startsWith(`${kind}/`))
+    .map(([, text]) => (JSON.parse(text) as { data: LibraryItem }).data);
+}
+
+export function readStoredNames(phone: FakePhone, kind: 'workout' | 'exercise'): string[] {
+  return readStoredItems(phone, kind).map(({ name }) => name);
+}
