@@ -1,7 +1,7 @@
 export const MAX_NAME_LENGTH = 40;
 
 /** Counts code points, so a character outside the Basic Multilingual Plane counts once. */
-export function getNameLength(name: string): number {
+function getNameLength(name: string): number {
   return Array.from(name).length;
 }
 

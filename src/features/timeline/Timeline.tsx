@@ -18,7 +18,11 @@ export function Timeline({ segments, size = 'thin', position }: TimelineProps): 
   const bars = useMemo(() => getTimelineBars(segments), [segments]);
   const reachedCount = position ? countReachedBars(bars, position) : bars.length;
   return (
-    <View aria-hidden testID="timeline" style={[styles.timeline, styles[size]]}>
+    <View
+      aria-hidden
+      testID="timeline"
+      style={[styles.timeline, styles[size], { gap: bars.length > 30 ? 1 : 2 }]}
+    >
       {bars.map(({ kind, weightSec }, barIndex) => (
         <View
           key={barIndex}
@@ -34,7 +38,7 @@ export function Timeline({ segments, size = 'thin', position }: TimelineProps): 
 }
 
 const styles = StyleSheet.create({
-  timeline: { flexDirection: 'row', gap: 2, overflow: 'hidden' },
+  timeline: { flexDirection: 'row', overflow: 'hidden' },
   thin: { height: 6 },
   thick: { height: 11 },
   bar: { flexBasis: 2, borderRadius: 3 },
