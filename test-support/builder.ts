@@ -1,16 +1,14 @@
 /** Drives the Builder of the rendered app. */
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { getControl, launchApp, setFields, settle, tap } from './app';
-import { createFakePhone, type FakePhone } from './fakePhone';
-import { createSampleLibrary, writeLibrary } from '../dev/sampleLibrary';
+import { launchApp, setFields, tap } from './app';
+import type { FakePhone } from './fakePhone';
+import { chooseItemAction, createPhoneWith } from './library';
+import { createSampleLibrary } from '../dev/sampleLibrary';
 import type { Library, LibraryItem } from '../src/domain/library/libraryItem';
 
 export async function launchAppWith(library: Library): Promise<FakePhone> {
-  const phone = createFakePhone();
-  await writeLibrary(phone.keyValueStore, library);
-  phone.keyValueStore.writtenKeys.length = 0;
-  return launchApp(phone);
+  return launchApp(await createPhoneWith(library));
 }
 
 export async function openNewWorkout(): Promise<void> {
@@ -20,9 +18,7 @@ export async function openNewWorkout(): Promise<void> {
 
 export async function chooseWorkoutAction(workoutName: string, action: string): Promise<void> {
   await tap('Library', 'tab');
-  fireEvent(getControl(workoutName), 'longPress');
-  await settle();
-  await tap(action);
+  await chooseItemAction(workoutName, action);
 }
 
 /** Opens "Tuesday Judo": Warm-up, Uchikomi, Randori and Cool-down, 53:00 in total. */

@@ -1,12 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { openApp, setFields, tap } from './app';
+import { getLibraryRecords } from './library';
 import type { Library } from '../../src/domain/library/libraryItem';
-import { getItemKey } from '../../src/storage/libraryRecords';
 
-export async function openAppWith(page: Page, { workouts, exercises }: Library): Promise<void> {
-  const items = [...workouts, ...exercises];
-  await openApp(page, Object.fromEntries(items.map((item) => [getItemKey(item), item])));
+export async function openAppWith(page: Page, library: Library): Promise<void> {
+  await openApp(page, getLibraryRecords(library));
 }
 
 export async function openNewWorkout(page: Page): Promise<void> {

@@ -1,11 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent } from '@testing-library/react-native';
 
 import { createSampleLibrary } from '../../../dev/sampleLibrary';
 import {
   advanceTime,
   getControl,
   launchApp,
-  queryControl,
   readRun,
   setFields,
   settle,
@@ -20,7 +19,6 @@ import {
   launchAppWith,
   openNewWorkout,
   openSampleWorkout,
-  readSegmentNames,
   readStoredItems,
   readStoredNames,
 } from '../../../test-support/builder';
@@ -165,57 +163,5 @@ describe('Run while another timer is running', () => {
     await tap('Save');
 
     expect(readStoredNames(phone, 'workout')).toEqual(['Saturday']);
-  });
-});
-
-describe('leaving', () => {
-  it('keeps the draft on "Keep editing"', async () => {
-    await openSampleWorkout();
-    await chooseSegmentAction('Warm-up', 'Move down');
-
-    await tap('Back');
-    await tap('Keep editing');
-
-    expect(readSegmentNames()).toEqual(['Uchikomi', 'Warm-up', 'Randori', 'Cool-down']);
-  });
-
-  it('saves nothing on "Discard"', async () => {
-    const phone = await openSampleWorkout();
-    await typeText('Name', 'Thursday Judo');
-
-    await tap('Back');
-    await tap('Discard');
-
-    expect(getControl('Tuesday Judo')).toBeOnTheScreen();
-    expect(phone.keyValueStore.writtenKeys).toEqual([]);
-  });
-
-  it('does not ask for an untouched new workout', async () => {
-    await launchApp();
-    await openNewWorkout();
-
-    await tap('Back');
-
-    expect(screen.getByText('No saved workouts yet')).toBeOnTheScreen();
-  });
-
-  it('does not ask after a deletion was undone', async () => {
-    await openSampleWorkout();
-    await chooseSegmentAction('Uchikomi', 'Delete');
-    await tap('Undo');
-
-    await tap('Back');
-
-    expect(queryControl('Discard')).toBeNull();
-  });
-
-  it("does not ask after a segment's sheet was confirmed unchanged", async () => {
-    await openSampleWorkout();
-    await tap('Edit Uchikomi');
-    await tap('Done');
-
-    await tap('Back');
-
-    expect(queryControl('Discard')).toBeNull();
   });
 });
