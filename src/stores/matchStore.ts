@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createMatchTimerActions, pauseOwnRun, type MatchTimerActions } from './matchTimerActions';
 import type { MessageStore } from './messageStore';
 import type { RunStore } from './runStore';
+import { getBoard, type Board } from '../domain/match/board';
 import { endHold, moveHold, pauseHold, resumeHold } from '../domain/match/hold';
 import type { Match, MatchEvent, RuleSet, ScoreAction, Side } from '../domain/match/match';
 import { getOwnRun } from '../domain/match/matchTimer';
@@ -17,6 +18,8 @@ import type { RecordStorage } from '../storage/recordStorage';
 /** An action that the rules do not allow does nothing. */
 export interface MatchState extends MatchTimerActions {
   match: Match;
+  /** Derived from `match` once for each change, because many components select from it. */
+  board: Board;
   /** The instant at which the latest change took effect. A late tick reports it late. */
   changedAt: number;
   /** Whether Undo made the latest change. */
@@ -65,7 +68,7 @@ function createMatchStore(
     function saveMatch(match: Match, changedAt = timeSource.getNowMs(), isUndo = false): void {
       if (match === getMatch()) return;
       if (match.events !== getMatch().events) withdrawUndoOffer();
-      set({ match, changedAt, isUndo });
+      set({ match, board: getBoard(match), changedAt, isUndo });
       writeMatch(storage, timeSource, match);
     }
 
@@ -121,6 +124,7 @@ function createMatchStore(
     return {
       ...timerActions,
       match: storedMatch,
+      board: getBoard(storedMatch),
       changedAt: timeSource.getNowMs(),
       isUndo: false,
       addScore: (side, action) => void applyEvent({ type: 'score', side, action }),

@@ -18,6 +18,8 @@ export interface MatchTimerActions {
   /** Replaces a training run in progress when `wouldReplaceRun` is true. */
   startTimer: () => void;
   pauseTimer: () => void;
+  /** Pauses a hold and a training run that Points shows, and closes the match's own run. */
+  stopTimer: () => void;
   /** Closes the match's own run and keeps its time. A training run is left alone. */
   closeTimer: () => void;
   /** `displaySec` is within `DURATION_RANGE`. */
@@ -138,6 +140,11 @@ export function createMatchTimerActions({
       if (control !== 'pause') return;
       if (status === 'running') runActions.pause();
       setHoldRunning(false);
+    },
+    stopTimer() {
+      if (getTimer().isTraining) runActions.pause();
+      setHoldRunning(false);
+      closeTimer();
     },
     correctTime(displaySec) {
       if (!getTimer().canCorrectTime || !isInRange(displaySec, DURATION_RANGE)) return;

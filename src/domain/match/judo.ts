@@ -4,7 +4,7 @@ import { BLUE, WHITE, type Rules } from './rules';
 const YUKO_HOLD_MS = 5000;
 const WAZA_ARI_HOLD_MS = 10_000;
 const IPPON_HOLD_MS = 20_000;
-const LOSING_SHIDO_COUNT = 3;
+export const LOSING_SHIDO_COUNT = 3;
 const MAX_LED_YUKO_COUNT = 9;
 
 /** Returns the one score that a hold of `elapsedMs` earns, or null. */

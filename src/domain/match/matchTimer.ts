@@ -5,7 +5,7 @@ import { RULES } from './ruleSets';
 import { getTally } from './tally';
 import type { RunDefinition } from '../run/runPlan';
 import { isRunInProgress, type RunState, type RunStatus } from '../run/runState';
-import { getDisplaySec } from '../run/runTimes';
+import { getDisplaySec, getMaxDisplaySec } from '../run/runTimes';
 import { createSegment } from '../workout/segment';
 
 /** The timer that the Scoreboard shows. */
@@ -15,6 +15,8 @@ export interface MatchTimer {
   status: RunStatus;
   /** Null when a Points match has no timer. */
   displaySec: number | null;
+  /** The time that the digits are sized for, so that they keep one size while they count down. */
+  maxDisplaySec: number;
   /** What the timer's button does, or null when it is disabled. */
   control: 'start' | 'startGoldenScore' | 'pause' | null;
   /** True when starting would replace a training run in progress, so the user is asked first. */
@@ -68,6 +70,7 @@ export function getMatchTimer(match: Match, run: RunState | null): MatchTimer {
       isTraining: true,
       status: trainingRun.status,
       displaySec: getDisplaySec(trainingRun),
+      maxDisplaySec: getMaxDisplaySec(trainingRun),
       control: trainingRun.status === 'running' ? 'pause' : 'start',
       wouldReplaceRun: false,
       canCorrectTime: false,
@@ -78,10 +81,12 @@ export function getMatchTimer(match: Match, run: RunState | null): MatchTimer {
   const status = getOwnStatus(match, ownRun);
   const control = getOwnControl(match, status);
   const needsRun = control === 'startGoldenScore' || (control === 'start' && status !== 'finished');
+  const displaySec = ownRun ? getDisplaySec(ownRun) : (match.timerSec ?? match.matchSec);
   return {
     isTraining: false,
     status,
-    displaySec: ownRun ? getDisplaySec(ownRun) : (match.timerSec ?? match.matchSec),
+    displaySec,
+    maxDisplaySec: Math.max(displaySec ?? 0, match.matchSec ?? 0),
     control,
     wouldReplaceRun: needsRun && trainingRun !== null,
     canCorrectTime: status === 'paused' || status === 'finished',
