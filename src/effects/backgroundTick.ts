@@ -1,9 +1,10 @@
 import { getBoundaryTitle } from '../domain/run/describeBoundary';
 import { isSamePosition, type RunState } from '../domain/run/runState';
 import type { AppLifecycle } from '../services/appLifecycle';
-import type { AudioOutput } from '../services/audio/audioOutput';
+import type { AudioOutput, BackgroundLabel } from '../services/audio/audioOutput';
 import { combineSubscriptions, type Unsubscribe } from '../services/emitter';
 import type { Scheduler } from '../services/scheduler';
+import type { MatchStore } from '../stores/matchStore';
 import type { RunStore } from '../stores/runStore';
 import type { SettingsStore } from '../stores/settingsStore';
 
@@ -13,34 +14,60 @@ interface Services {
   scheduler: Scheduler;
 }
 
-/** Drives the scheduler from audio status events while a timer runs with sound on. */
+interface Stores {
+  runStore: RunStore;
+  settingsStore: SettingsStore;
+  matchStore?: MatchStore;
+}
+
+/** What needs ticks. A judo hold can run while the match timer does not. */
+type TickSource = RunState | 'hold';
+
+const HOLD_LABEL: BackgroundLabel = { title: 'Hold', subtitle: 'Judo match' };
+
+function getLabel(source: TickSource): BackgroundLabel {
+  if (source === 'hold') return HOLD_LABEL;
+  return { title: getBoundaryTitle(source), subtitle: source.plan.name };
+}
+
+function hasSameLabel(first: TickSource, second: TickSource): boolean {
+  return first === 'hold' || second === 'hold' ? first === second : isSamePosition(first, second);
+}
+
+/** Drives the scheduler from audio status events while a timer or a hold runs with sound on. */
 export function startBackgroundTick(
   { appLifecycle, audioOutput, scheduler }: Services,
-  { runStore, settingsStore }: { runStore: RunStore; settingsStore: SettingsStore },
+  { matchStore, runStore, settingsStore }: Stores,
 ): Unsubscribe {
-  /** The run that the label describes, or null while the tick is off. */
-  let labelledRun: RunState | null = null;
+  /** What the label describes, or null while the tick is off. */
+  let labelledSource: TickSource | null = null;
 
-  function requestTick(run: RunState): void {
-    labelledRun = run;
-    audioOutput.startBackgroundTick({ title: getBoundaryTitle(run), subtitle: run.plan.name });
+  function findSource(): TickSource | null {
+    const { run } = runStore.getState();
+    if (run?.status === 'running') return run;
+    return matchStore?.getState().board.hold?.isRunning ? 'hold' : null;
+  }
+
+  function requestTick(source: TickSource): void {
+    labelledSource = source;
+    audioOutput.startBackgroundTick(getLabel(source));
   }
 
   function syncTick(): void {
-    const { run } = runStore.getState();
-    if (run?.status !== 'running' || !settingsStore.getState().settings.sound) {
-      if (labelledRun) audioOutput.stopBackgroundTick();
-      labelledRun = null;
+    const source = findSource();
+    if (!source || !settingsStore.getState().settings.sound) {
+      if (labelledSource) audioOutput.stopBackgroundTick();
+      labelledSource = null;
       return;
     }
     // Android refuses to start a foreground service from the background.
-    const isDue = labelledRun ? !isSamePosition(labelledRun, run) : appLifecycle.isActive();
-    if (isDue) requestTick(run);
+    const isDue = labelledSource ? !hasSameLabel(labelledSource, source) : appLifecycle.isActive();
+    if (isDue) requestTick(source);
   }
 
   // A change of state is a chance to resume a loop that an interruption paused.
   function handleActiveChange(): void {
-    if (labelledRun) requestTick(labelledRun);
+    if (labelledSource) requestTick(labelledSource);
     else syncTick();
   }
 
@@ -50,5 +77,6 @@ export function startBackgroundTick(
     runStore.subscribe(syncTick),
     settingsStore.subscribe(syncTick),
     appLifecycle.onActiveChange(handleActiveChange),
+    ...(matchStore ? [matchStore.subscribe(syncTick)] : []),
   );
 }
