@@ -1,0 +1,49 @@
+import { expect, test, type Page } from '@playwright/test';
+
+import { getControl, openApp, skipTime, tap } from './support/app';
+
+async function startJudoMatch(page: Page): Promise<void> {
+  await openApp(page);
+  await tap(page, 'Scoreboard');
+  await tap(page, 'Judo', 'tab');
+  await tap(page, 'Start');
+}
+
+test('a judo match that is level at time is won in golden score', async ({ page }) => {
+  await startJudoMatch(page);
+  await tap(page, 'Yuko for White');
+  await tap(page, 'Yuko for Blue');
+  await tap(page, 'Shido for White');
+
+  await skipTime(page, 240_000);
+  await expect(page.getByTestId('match-timer-status')).toHaveText('Level at time');
+  await tap(page, 'Start golden score');
+  await expect(page.getByTestId('match-timer-status')).toHaveText('Golden score');
+  await tap(page, 'Waza-ari for White');
+
+  await expect(page.getByTestId('score-left')).toHaveText('011');
+  await expect(page.getByTestId('match-result')).toHaveText('White winsWaza-ari in golden score');
+});
+
+for (const [width, height] of [
+  [390, 844],
+  [320, 568],
+  [568, 320],
+] as const) {
+  test(`a hold and a result move no control at ${width} × ${height}`, async ({ page }) => {
+    await startJudoMatch(page);
+    await page.setViewportSize({ width, height });
+    const controlNames = ['Ippon for White', 'Shido for Blue', /^(Start|Pause)$/, 'More controls'];
+    const listBoxes = () =>
+      Promise.all(controlNames.map((name) => getControl(page, name).boundingBox()));
+    await tap(page, 'Yuko for Blue');
+    const initialBoxes = await listBoxes();
+
+    await tap(page, 'Hold for White');
+    expect(await listBoxes()).toEqual(initialBoxes);
+    await skipTime(page, 20_000);
+    await expect(page.getByTestId('match-result')).toBeVisible();
+
+    expect(await listBoxes()).toEqual(initialBoxes);
+  });
+}
