@@ -83,7 +83,10 @@ export function createFakeClock(time: SystemTime): FakeClock {
     if (mode !== 'TIME') return formatDigits(Math.floor(displaySec / 60), displaySec % 60);
     const daySec = ((time.getMonotonicMs() - midnightAtMs) / 1000) % SEC_PER_DAY;
     const hours = Math.floor(daySec / 3600);
-    return formatDigits(clock24h ? hours : hours % 12 || 12, Math.floor(daySec / 60) % 60);
+    const minutes = Math.floor(daySec / 60) % 60;
+    return clock24h
+      ? formatDigits(hours, minutes).padStart(5, '0')
+      : formatDigits(hours % 12 || 12, minutes);
   }
 
   return {

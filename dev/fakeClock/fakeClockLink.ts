@@ -6,6 +6,8 @@ import type { SystemTime } from '../../src/services/systemTime';
 
 export const FAKE_CLOCK = { id: 'fake-clock', name: 'Main hall' };
 
+const DISTANT_CLOCK = { id: 'distant-clock', name: 'Mat 2', rssi: -80 };
+
 const ADVERTISEMENT_DELAY_MS = 300;
 const SCAN_DURATION_MS = 3000;
 const CONNECT_DELAY_MS = 300;
@@ -113,10 +115,12 @@ export function createFakeClockLink(time: SystemTime): FakeClockLink {
     },
     scan(onAdvertisement, onEnd) {
       if (!switches.isLocationOn) return time.startTimeout(() => onEnd('locationOff'), 0);
+      if (switches.shouldFailScans) return time.startTimeout(() => onEnd('failed'), 0);
       return combineSubscriptions(
         time.startTimeout(() => {
           // A connected peripheral stops advertising.
           if (isReachable() && !isConnected) onAdvertisement({ ...FAKE_CLOCK, rssi: -65 });
+          if (switches.isDistantClockOn) onAdvertisement(DISTANT_CLOCK);
         }, ADVERTISEMENT_DELAY_MS),
         time.startTimeout(() => onEnd('finished'), SCAN_DURATION_MS),
       );

@@ -17,6 +17,9 @@ export interface FakeSwitches {
   isBluetoothOn: boolean;
   isLocationOn: boolean;
   isSupported: boolean;
+  shouldFailScans: boolean;
+  /** A second clock advertises, but is too far away to accept a connection. */
+  isDistantClockOn: boolean;
 }
 
 export const DEFAULT_SWITCHES: Readonly<FakeSwitches> = {
@@ -30,6 +33,8 @@ export const DEFAULT_SWITCHES: Readonly<FakeSwitches> = {
   isBluetoothOn: true,
   isLocationOn: true,
   isSupported: true,
+  shouldFailScans: false,
+  isDistantClockOn: false,
 };
 
 export function getBluetoothState(switches: FakeSwitches): BluetoothState {

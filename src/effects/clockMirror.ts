@@ -16,6 +16,12 @@ import type { RunStore, RunStoreState } from '../stores/runStore';
 import type { SettingsStore } from '../stores/settingsStore';
 import type { ViewStore } from '../stores/viewStore';
 
+/**
+ * The time for which the clock stays on a run that has ended, so that it reaches 0:00 and sounds
+ * before it changes its display. The finish cue keeps the background tick alive for longer.
+ */
+const FINISH_HOLD_MS = 2000;
+
 const FAILURE_TEXTS = {
   outage: 'Clock not responding',
   rejection: "The clock didn't accept a command",
@@ -61,6 +67,7 @@ function mirrorConnection(
     getDisplayMode: () => getDisplayMode(getRun(), viewStore.getState().focusedView),
   });
   let mirroredRun = getRun();
+  let cancelFinishHold: Unsubscribe | undefined;
 
   function mirrorRun({ run, cause }: RunStoreState): void {
     // A control that another subscriber applies is reported twice.
@@ -72,7 +79,13 @@ function mirrorConnection(
       sync.syncSettings();
       sync.sendTimer(cause === 'addTime');
     }
-    sync.syncDisplayMode();
+    cancelFinishHold?.();
+    if (cause === 'tick' && run?.status === 'finished') {
+      const holdEndsAt = run.updatedAt + FINISH_HOLD_MS;
+      cancelFinishHold = services.scheduler.scheduleAt(holdEndsAt, sync.syncDisplayMode);
+    } else {
+      sync.syncDisplayMode();
+    }
   }
 
   sync.sendFullState();
@@ -90,6 +103,7 @@ function mirrorConnection(
       if (event === 'recovery') sync.sendFullState();
       else messageStore.getState().showToast(FAILURE_TEXTS[event], 'error');
     }),
+    () => cancelFinishHold?.(),
     sync.stop,
   );
 }

@@ -32,8 +32,11 @@ export interface DeviceState extends DiscoveryState {
   scan: () => void;
   stopScan: () => void;
   connect: (clock: ClockIdentity) => void;
-  /** Tries the clock whose connection failed, or else the remembered one. */
-  retry: () => void;
+  /**
+   * Tries the clock whose connection failed, or else the remembered one. Resolves to the state of
+   * Bluetooth, which prevents the attempt unless it is `ready`.
+   */
+  retry: () => Promise<DiscoveryState['bluetooth']>;
   disconnect: () => void;
   forget: () => void;
   setBrightness: (brightness: number) => void;
@@ -115,7 +118,10 @@ export async function loadDeviceStore(services: DeviceStoreDependencies): Promis
         discovery.stopScan();
         connection.connect({ id, name });
       },
-      retry: () => void connectIfReady(() => get().connection.clock ?? get().device),
+      async retry() {
+        await connectIfReady(() => get().connection.clock ?? get().device);
+        return get().bluetooth;
+      },
       disconnect() {
         connection.disconnect();
         updateDevice({ autoReconnect: false });

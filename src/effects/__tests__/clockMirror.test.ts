@@ -16,6 +16,7 @@ import type { RunStoreState } from '../../stores/runStore';
 async function createRunningFixture(): Promise<ClockFixture> {
   const fixture = await createConnectedFixture();
   fixture.startRun(createRounds({ rounds: 2 }), createStopwatch(null, { prepSec: 10 }));
+  fixture.viewStore.setState({ focusedView: 'run' });
   await fixture.time.advance(5000);
   fixture.takeCommands();
   return fixture;
@@ -32,9 +33,10 @@ describe('run', () => {
   });
 
   it('sends the first phase of an opened run', async () => {
-    const { runStore, takeCommands } = await createConnectedFixture();
+    const { runStore, viewStore, takeCommands } = await createConnectedFixture();
 
     runStore.getState().open(createRunRequest(createCountdown(60, { prepSec: 10 })));
+    viewStore.setState({ focusedView: 'run' });
 
     expect(takeCommands()).toEqual([
       'CLEAR 1',

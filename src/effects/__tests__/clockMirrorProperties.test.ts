@@ -85,6 +85,7 @@ it("shows the phone's phase, round and time once the link has recovered", async 
   const stepsArbitrary = createStepsArbitrary(Object.keys(ACTIONS));
   const property = fc.asyncProperty(segmentsArbitrary, stepsArbitrary, async (segments, steps) => {
     const fixture = await createConnectedFixture();
+    fixture.viewStore.setState({ focusedView: 'run' });
     const { time, clockLink, deviceStore } = fixture;
     fixture.startRun(...segments);
     for (const { name, value, delayMs } of steps) {
@@ -101,7 +102,7 @@ it("shows the phone's phase, round and time once the link has recovered", async 
     });
     // An attempt in progress fails within 5 s, and a silent outage ends with the 30 s repeat.
     await time.advance(5000);
-    deviceStore.getState().retry();
+    await deviceStore.getState().retry();
     await time.advance(30_000);
     expectClockToMatch(fixture);
 
@@ -118,6 +119,7 @@ it('matches the phone within 2.5 s of any control whose first frame is lost', as
   const stepsArbitrary = createStepsArbitrary(Object.keys(CONTROLS));
   const property = fc.asyncProperty(segmentsArbitrary, stepsArbitrary, async (segments, steps) => {
     const fixture = await createConnectedFixture();
+    fixture.viewStore.setState({ focusedView: 'run' });
     fixture.runStore.getState().open(createRunRequest(...segments));
     await fixture.time.advance(2000);
     for (const { name, value, delayMs } of steps) {

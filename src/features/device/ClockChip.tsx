@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { BLUETOOTH_NOTICES } from './notices';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
 import { commonStyles } from '../../ui/commonStyles';
 import { Icon } from '../../ui/Icon';
@@ -16,10 +17,13 @@ const STATUS_LOOKS = {
   reconnecting: { text: 'Reconnecting', color: colors.amber },
 };
 
+/** In a narrower window the full-size chip would reach the centred title of a header. */
+const MIN_FULL_SIZE_WIDTH = 380;
+
 interface ClockChipProps {
   /** Shows nothing to a user who has never connected a clock. */
   isHiddenWithoutClock?: boolean;
-  /** Runs when a tap cannot be a new attempt to connect. Without it the chip is then no button. */
+  /** Runs when a tap cannot start an attempt to connect. */
   onOpenDevice?: () => void;
 }
 
@@ -28,26 +32,35 @@ export function ClockChip({
   isHiddenWithoutClock,
   onOpenDevice,
 }: ClockChipProps): ReactElement | null {
-  const { retry } = useStores().deviceStore.getState();
+  const { deviceStore, messageStore } = useStores();
   const { isSmall } = useWindowLayout();
+  const { width } = useWindowDimensions();
   const { status, hasClock } = useDeviceStore(({ connection, device }) => ({
     status: connection.status,
     hasClock: device !== null,
   }));
   if (isHiddenWithoutClock && !hasClock) return null;
 
+  async function retryConnection(): Promise<void> {
+    const notice = BLUETOOTH_NOTICES[await deviceStore.getState().retry()];
+    if (!notice) return;
+    if (onOpenDevice) onOpenDevice();
+    else messageStore.getState().showToast(notice.title, 'error');
+  }
+
   const { text, color } = STATUS_LOOKS[status];
   const canRetry = hasClock && status === 'disconnected';
-  const onPress = canRetry ? retry : onOpenDevice;
+  const onPress = canRetry ? () => void retryConnection() : onOpenDevice;
   const label = `${text}, LED clock${canRetry ? ', try again' : ''}`;
-  const chipStyle = [commonStyles.card, styles.chip, isSmall && styles.smallChip];
+  const isCompact = isSmall || width < MIN_FULL_SIZE_WIDTH;
+  const chipStyle = [commonStyles.card, styles.chip, isCompact && styles.compactChip];
   const content = (
     <>
-      <Icon name="bluetooth" size={15} color={color} />
+      <Icon name="bluetooth" size={isCompact ? 12 : 15} color={color} />
       <Text
         testID="clock-status"
         allowFontScaling={false}
-        variant={isSmall ? 'caption' : 'label'}
+        variant={isCompact ? 'caption' : 'label'}
         color={color}
         numberOfLines={1}
       >
@@ -74,8 +87,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs,
     minHeight: sizes.minTarget,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm + 2,
     borderRadius: radii.pill,
   },
-  smallChip: { gap: 2, paddingHorizontal: spacing.xs + 2 },
+  compactChip: { gap: 2, paddingHorizontal: spacing.xs + 2 },
 });

@@ -127,7 +127,7 @@ describe('remembered clock', () => {
   it('connects on retry', async () => {
     const { time, deviceStore, getStatus } = await createTimedOutFixture();
 
-    deviceStore.getState().retry();
+    await deviceStore.getState().retry();
     await time.advance(1000);
 
     expect(getStatus()).toBe('connected');
@@ -148,7 +148,7 @@ describe('remembered clock', () => {
     const fixture = await createTimedOutFixture();
     fixture.clockLink.setSwitches({ permission: 'undetermined' });
 
-    fixture.deviceStore.getState().retry();
+    await fixture.deviceStore.getState().retry();
     await returnToForeground(fixture);
 
     expect(fixture.deviceStore.getState().bluetooth).toBe('permissionNeeded');
@@ -168,7 +168,7 @@ describe('remembered clock', () => {
     const fixture = await createConnectedFixture();
     fixture.deviceStore.getState().disconnect();
 
-    fixture.deviceStore.getState().retry();
+    await fixture.deviceStore.getState().retry();
 
     expect((await relaunch(fixture)).getStatus()).toBe('connected');
   });
