@@ -1,23 +1,15 @@
 import { registerRootComponent } from 'expo';
+import { lazy, Suspense } from 'react';
 import { Platform } from 'react-native';
 
-import { App } from '../App';
-import { browserFileExchange } from './browserFileExchange';
-import { defineCurrentlyFocusedInput } from './browserTextInput';
-import { createFakeClockLink } from './fakeClock/fakeClockLink';
-import { createFakeNotifications } from './fakes/fakeNotifications';
-import { createDeviceServices } from '../src/services/deviceServices';
-import { fileExchange } from '../src/services/fileExchange';
-import { createExpoNotifications } from '../src/services/notifications/expoNotifications';
-import { systemTime } from '../src/services/systemTime';
+import { createBrowserRoot } from './browserRoot';
 
-const isBrowser = Platform.OS === 'web';
-if (isBrowser) defineCurrentlyFocusedInput();
+// Imported on demand, because expo-notifications logs a warning as soon as a browser loads it.
+const PhoneRoot = lazy(async () => ({ default: (await import('./phoneRoot')).createPhoneRoot() }));
+const Root = Platform.OS === 'web' ? createBrowserRoot() : PhoneRoot;
 
-const services = createDeviceServices({
-  clockLink: createFakeClockLink(systemTime),
-  fileExchange: isBrowser ? browserFileExchange : fileExchange,
-  notifications: isBrowser ? createFakeNotifications(systemTime) : createExpoNotifications(),
-});
-
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => (
+  <Suspense>
+    <Root />
+  </Suspense>
+));

@@ -1,0 +1,34 @@
+import type { ComponentType } from 'react';
+
+import { App } from '../App';
+import { ignoreBlockedAudio } from './browserAudio';
+import { browserFileExchange } from './browserFileExchange';
+import { defineCurrentlyFocusedInput } from './browserTextInput';
+import { reportAppSizeAsViewport } from './browserWindow';
+import { createFakeClockLink } from './fakeClock/fakeClockLink';
+import { createFakeNotifications } from './fakes/fakeNotifications';
+import { SidePanelLayout } from './panel/SidePanelLayout';
+import { createDeviceServices } from '../src/services/deviceServices';
+import { systemTime } from '../src/services/systemTime';
+
+/** The app in a browser, with a stand-in for each capability that a browser lacks. */
+export function createBrowserRoot(): ComponentType {
+  defineCurrentlyFocusedInput();
+  ignoreBlockedAudio();
+  reportAppSizeAsViewport();
+
+  const clockLink = createFakeClockLink(systemTime);
+  const services = createDeviceServices({
+    clockLink,
+    fileExchange: browserFileExchange,
+    notifications: createFakeNotifications(systemTime),
+  });
+
+  return function BrowserRoot() {
+    return (
+      <SidePanelLayout clockLink={clockLink} keyValueStore={services.keyValueStore}>
+        <App services={services} />
+      </SidePanelLayout>
+    );
+  };
+}
