@@ -11,7 +11,8 @@ import {
   startMode,
   tap,
 } from '../../../test-support/app';
-import { launchWithRun } from '../../../test-support/launchWithRun';
+import { launchWithRecords } from '../../../test-support/launchWithRecords';
+import { createRunRecords } from '../../../test-support/storedRun';
 import { createCountdown, createRounds } from '../../../test-support/segments';
 
 const CLASS_SEGMENTS = [
@@ -21,7 +22,7 @@ const CLASS_SEGMENTS = [
 ];
 
 async function startClass() {
-  const phone = await launchWithRun(CLASS_SEGMENTS);
+  const phone = await launchWithRecords(createRunRecords(CLASS_SEGMENTS));
   await tap('Start');
   return phone;
 }
@@ -117,7 +118,7 @@ describe('reset and skip', () => {
   });
 
   it('still starts after Skip is tapped five times before Start', async () => {
-    const phone = await launchWithRun(CLASS_SEGMENTS);
+    const phone = await launchWithRecords(createRunRecords(CLASS_SEGMENTS));
     await tap('Reset');
     for (let tapCount = 0; tapCount < 5; tapCount += 1) await tap('Skip segment');
     expect(readRun()).toBe('READY 1/1 5:00');
