@@ -1,30 +1,28 @@
 import { useState, type ReactElement } from 'react';
 
-import { useRunStore, useStores } from '../features/app/appContext';
+import { useRunStore } from '../features/app/appContext';
 import { DoneView } from '../features/run/DoneView';
 import { LandscapeRun } from '../features/run/LandscapeRun';
 import { PortraitRun } from '../features/run/PortraitRun';
-import { useLeaveConfirmation } from '../features/run/useLeaveConfirmation';
+import { RunLeaveGuard } from '../features/run/RunLeaveGuard';
 import { FullScreen } from '../ui/Screen';
 import { useWindowLayout } from '../ui/useWindowLayout';
 
 export function RunScreen(): ReactElement | null {
-  const status = useRunStore(({ run }) => run?.status);
-  const { close } = useStores().runStore.getState();
+  const { hasRun, isFinished } = useRunStore(({ run }) => ({
+    hasRun: run !== null,
+    isFinished: run?.status === 'finished',
+  }));
   const { isLandscape } = useWindowLayout();
   const [isLocked, setIsLocked] = useState(false);
-  if (isLocked && status === 'finished') setIsLocked(false);
-  useLeaveConfirmation({ isRunning: status === 'running', isLocked, onStop: close });
+  if (isLocked && isFinished) setIsLocked(false);
 
-  if (!status) return null;
+  if (!hasRun) return null;
   const Layout = isLandscape ? LandscapeRun : PortraitRun;
   return (
     <FullScreen>
-      {status === 'finished' ? (
-        <DoneView />
-      ) : (
-        <Layout isLocked={isLocked} onLockChange={setIsLocked} />
-      )}
+      <RunLeaveGuard isLocked={isLocked} />
+      {isFinished ? <DoneView /> : <Layout isLocked={isLocked} onLockChange={setIsLocked} />}
     </FullScreen>
   );
 }

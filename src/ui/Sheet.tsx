@@ -4,7 +4,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, use, useRef, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -61,6 +61,7 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const closeOverlay = useCloseOverlay();
   const sheetRef = useRef<BottomSheet>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const dismiss = onDismissAttempt ?? (() => sheetRef.current?.close());
@@ -72,7 +73,14 @@ export function Sheet({
   const slots = {
     dismiss,
     header: <SheetHeader title={title} onClose={dismiss} />,
-    footer: <View style={[styles.footer, bottomPadding]}>{footer}</View>,
+    footer: (
+      <View
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        style={[styles.footer, bottomPadding]}
+      >
+        {footer}
+      </View>
+    ),
   };
 
   return (
@@ -97,11 +105,12 @@ export function Sheet({
         onClose={closeOverlay}
       >
         {list ?? (
-          <BottomSheetScrollView
-            keyboardShouldPersistTaps="handled"
-            enableFooterMarginAdjustment={Boolean(footer)}
-          >
-            <View style={[styles.content, !footer && bottomPadding]}>{children}</View>
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View
+              style={[styles.content, footer ? { paddingBottom: footerHeight } : bottomPadding]}
+            >
+              {children}
+            </View>
           </BottomSheetScrollView>
         )}
       </BottomSheet>

@@ -3,34 +3,23 @@ import { StyleSheet } from 'react-native';
 
 import { SegmentEditor } from './SegmentEditor';
 import { formatCount } from '../../domain/formatCount';
-import { describeSegment } from '../../domain/workout/describeSegment';
-import { MODE_NAMES, TIMER_MODES, type Segment } from '../../domain/workout/segment';
+import type { Segment } from '../../domain/workout/segment';
 import { colors, radii, sizes } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
 import { MenuSheet, type MenuItem } from '../../ui/MenuSheet';
 import { useShowOverlay } from '../../ui/overlays';
 import { useServices, useStores } from '../app/appContext';
 import { ItemPickerSheet } from '../setup/ItemPickerSheet';
-import { MODE_ICONS } from '../setup/modeIcons';
+import { useModeMenuItems } from '../setup/useModeMenuItems';
 
 /** Offers the modes and the saved exercises. `onAdd` receives a segment with a new `id`. */
 export function AddSegmentButton({ onAdd }: { onAdd: (segment: Segment) => void }): ReactElement {
   const showOverlay = useShowOverlay();
   const { createId } = useServices();
-  const { libraryStore, settingsStore } = useStores();
-
-  function getModeItems(): MenuItem[] {
-    const { modeValues, settings } = settingsStore.getState();
-    return TIMER_MODES.map((mode) => ({
-      label: MODE_NAMES[mode],
-      detail: describeSegment(modeValues[mode]),
-      icon: MODE_ICONS[mode],
-      onPress() {
-        const segment = { ...modeValues[mode], id: createId(), prepSec: settings.defaultPrepSec };
-        showOverlay(<SegmentEditor segment={segment} submitLabel="Add" onSubmit={onAdd} />);
-      },
-    }));
-  }
+  const { libraryStore } = useStores();
+  const modeItems = useModeMenuItems((segment) =>
+    showOverlay(<SegmentEditor segment={segment} submitLabel="Add" onSubmit={onAdd} />),
+  );
 
   function getExerciseItem(): MenuItem {
     const { exercises } = libraryStore.getState();
@@ -60,9 +49,7 @@ export function AddSegmentButton({ onAdd }: { onAdd: (segment: Segment) => void 
       variant="outline"
       color={colors.accent}
       onPress={() =>
-        showOverlay(
-          <MenuSheet title="Add segment" items={[...getModeItems(), getExerciseItem()]} />,
-        )
+        showOverlay(<MenuSheet title="Add segment" items={[...modeItems, getExerciseItem()]} />)
       }
       style={styles.button}
     />

@@ -3,7 +3,7 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, Keyboard, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
 import { LibraryRow } from './LibraryRow';
-import { SearchField } from './SearchField';
+import { SearchField } from '../../ui/SearchField';
 import { useSwipedRow } from './useSwipedRow';
 import { isSearchable, searchItems } from '../../domain/library/itemLists';
 import type { LibraryItem, ListName } from '../../domain/library/libraryItem';

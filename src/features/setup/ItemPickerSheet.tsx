@@ -15,7 +15,7 @@ import { useCloseOverlay } from '../../ui/overlays';
 import { PressableRow } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { TextField } from '../../ui/TextField';
+import { SearchField } from '../../ui/SearchField';
 
 interface ItemPickerSheetProps<Item> {
   title: string;
@@ -65,14 +65,7 @@ export function ItemPickerSheet<Item extends LibraryItem>({
         />
       )}
       {isSearchable(items) && (
-        <TextField
-          isInSheet
-          label="Search"
-          placeholder="Part of a name"
-          autoCorrect={false}
-          value={query}
-          onChangeText={setQuery}
-        />
+        <SearchField isInSheet label="Search" query={query} onChange={setQuery} />
       )}
     </View>
   );
@@ -105,5 +98,5 @@ function getItemSummary(item: LibraryItem): { icon: IconName; detail: string } {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg },
-  header: { gap: spacing.md, marginBottom: spacing.sm },
+  header: { gap: spacing.md },
 });

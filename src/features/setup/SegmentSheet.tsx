@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
 
 import { SegmentForm } from './SegmentForm';
 import type { Segment } from '../../domain/workout/segment';
@@ -30,14 +31,15 @@ export function SegmentSheet({
   const [segment, setSegment] = useState(initialSegment);
   const [text, setText] = useState(initialText);
   const [error, setError] = useState<string | null>(null);
-  const [refusalCount, setRefusalCount] = useState(0);
+  const inputRef = useRef<TextInput>(null);
   const hasChanges = segment !== initialSegment || text !== initialText;
 
   function submitSegment(): void {
     const submitError = onSubmit(segment, text.trim());
     if (!submitError) return close();
     setError(submitError);
-    setRefusalCount(refusalCount + 1);
+    // Focus scrolls the field and its error into view.
+    inputRef.current?.focus();
   }
 
   return (
@@ -46,10 +48,8 @@ export function SegmentSheet({
       footer={<Button label={submitLabel} onPress={submitSegment} />}
       onDismissAttempt={hasChanges ? () => confirmDiscard(close) : undefined}
     >
-      {/* A refusal remounts the field with focus, which scrolls it and its error into view. */}
       <TextField
-        key={refusalCount}
-        autoFocus={refusalCount > 0}
+        ref={inputRef}
         isInSheet
         value={text}
         error={error}

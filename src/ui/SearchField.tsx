@@ -1,18 +1,19 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, sizes, spacing, typography } from '../../theme/tokens';
-import { commonStyles } from '../../ui/commonStyles';
-import { Icon } from '../../ui/Icon';
-import { IconButton } from '../../ui/IconButton';
+import { colors, sizes, spacing, typography } from '../theme/tokens';
+import { TextInput } from './TextInput';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 
 interface SearchFieldProps {
   label: string;
   query: string;
+  isInSheet?: boolean;
   onChange: (query: string) => void;
 }
 
-export function SearchField({ label, query, onChange }: SearchFieldProps): ReactElement {
+export function SearchField({ label, query, isInSheet, onChange }: SearchFieldProps): ReactElement {
   return (
     <View style={styles.field}>
       <TextInput
@@ -23,12 +24,9 @@ export function SearchField({ label, query, onChange }: SearchFieldProps): React
         onChangeText={onChange}
         autoCapitalize="none"
         autoCorrect={false}
-        keyboardAppearance="dark"
+        isInSheet={isInSheet}
         returnKeyType="search"
-        maxFontSizeMultiplier={1.5}
-        placeholderTextColor={colors.secondaryText}
-        selectionColor={colors.accent}
-        style={[commonStyles.card, styles.input]}
+        style={styles.input}
       />
       <View style={styles.icon}>
         <Icon name="search" size={18} color={colors.secondaryText} />
@@ -53,8 +51,6 @@ const styles = StyleSheet.create({
     ...typography.body,
     minHeight: sizes.minTarget,
     paddingHorizontal: sizes.minTarget,
-    borderRadius: radii.control,
-    color: colors.text,
   },
   icon: { position: 'absolute', left: spacing.lg, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
