@@ -90,10 +90,7 @@ module.exports = defineConfig([
         'error',
         {
           alphabetize: { order: 'asc', caseInsensitive: true },
-          groups: [
-            ['builtin', 'external'],
-            ['parent', 'sibling', 'index'],
-          ],
+          groups: [['builtin', 'external'], 'parent', 'sibling'],
           'newlines-between': 'always',
         },
       ],

@@ -11,7 +11,7 @@ const DIGIT_HEIGHT = 0.7;
 
 /** Describes each reachable control that is too small or has no name. */
 function listControlFaults(page: Page): Promise<string[]> {
-  const controls = ['button', 'tab', 'switch', 'slider', 'textbox'] as const;
+  const controls = ['button', 'tab', 'switch', 'slider', 'textbox', 'searchbox'] as const;
   const locator = controls.map((role) => page.getByRole(role)).reduce((all, next) => all.or(next));
   return locator.evaluateAll(
     (elements, minSize) =>

@@ -17,6 +17,7 @@ import { combineSubscriptions, type Unsubscribe } from '../src/services/emitter'
 import { createScheduler } from '../src/services/scheduler';
 import { createTimeSource } from '../src/services/timeSource';
 import { readRun } from '../src/storage/runRecords';
+import { loadMatchStore } from '../src/stores/matchStore';
 import { loadRoundAlertsStore } from '../src/stores/roundAlertsStore';
 import { createRunStore } from '../src/stores/runStore';
 
@@ -45,7 +46,8 @@ export async function createBackgroundFixture(settings: Partial<Settings> = {}) 
     const restoredRun = await readRun(core.storage, timeSource);
     const runStore = createRunStore({ ...core, timeSource }, restoredRun);
     const roundAlertsStore = await loadRoundAlertsStore({ ...phone, runStore });
-    const app = { ...phone, timeSource, scheduler, runStore, roundAlertsStore };
+    const matchStore = await loadMatchStore({ ...phone, timeSource, runStore });
+    const app = { ...phone, timeSource, scheduler, matchStore, runStore, roundAlertsStore };
     stopEffects = combineSubscriptions(
       startRunTicks(app, app),
       startRunCues(app, app),

@@ -85,9 +85,9 @@ export const BUILDER_TOURS: Record<string, Tour> = {
     await inspectState('setup-exercise-saved');
     await tap(page, 'Add to workout');
     await inspectState('setup-workouts');
-    await typeText(page, 'Search', 'judo');
+    await page.getByRole('searchbox').fill('judo');
     await inspectState('setup-workouts-no-match');
-    await typeText(page, 'Search', '');
+    await page.getByRole('searchbox').fill('');
     await tap(page, 'Workout 1');
     await inspectState('builder-added-segment');
   },

@@ -17,7 +17,7 @@ interface Services {
 interface Stores {
   runStore: RunStore;
   settingsStore: SettingsStore;
-  matchStore?: MatchStore;
+  matchStore: MatchStore;
 }
 
 /** What needs ticks. A judo hold can run while the match timer does not. */
@@ -45,7 +45,7 @@ export function startBackgroundTick(
   function findSource(): TickSource | null {
     const { run } = runStore.getState();
     if (run?.status === 'running') return run;
-    return matchStore?.getState().board.hold?.isRunning ? 'hold' : null;
+    return matchStore.getState().board.hold?.isRunning ? 'hold' : null;
   }
 
   function requestTick(source: TickSource): void {
@@ -77,6 +77,6 @@ export function startBackgroundTick(
     runStore.subscribe(syncTick),
     settingsStore.subscribe(syncTick),
     appLifecycle.onActiveChange(handleActiveChange),
-    ...(matchStore ? [matchStore.subscribe(syncTick)] : []),
+    matchStore.subscribe(syncTick),
   );
 }

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /** Android writes a value of any size, but cannot read back one over about 2 MB. */
 const MAX_RECORD_BYTES = 1_900_000;
