@@ -1,6 +1,9 @@
 import type { ComponentType } from 'react';
 
 import { App } from '../App';
+import { createDeviceServices } from '../src/services/deviceServices';
+import { systemTime } from '../src/services/systemTime';
+
 import { ignoreBlockedAudio } from './browserAudio';
 import { browserFileExchange } from './browserFileExchange';
 import { defineCurrentlyFocusedInput } from './browserTextInput';
@@ -8,8 +11,6 @@ import { reportAppSizeAsViewport } from './browserWindow';
 import { createFakeClockLink } from './fakeClock/fakeClockLink';
 import { createFakeNotifications } from './fakes/fakeNotifications';
 import { SidePanelLayout } from './panel/SidePanelLayout';
-import { createDeviceServices } from '../src/services/deviceServices';
-import { systemTime } from '../src/services/systemTime';
 
 /** The app in a browser, with a stand-in for each capability that a browser lacks. */
 export function createBrowserRoot(): ComponentType {

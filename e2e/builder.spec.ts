@@ -1,8 +1,9 @@
 import { expect, test, type Page } from '@playwright/test';
 
+import { createSampleLibrary, generateLibrary } from '../dev/sampleLibrary';
+
 import { getControl, openApp, skipTime, tap } from './support/app';
 import { addSegment, editWorkout, openAppWith, openNewWorkout, typeText } from './support/builder';
-import { createSampleLibrary, generateLibrary } from '../dev/sampleLibrary';
 
 function expectSegmentNames(page: Page, names: string[]): Promise<void> {
   return expect(getControl(page, /^Edit .+,/)).toContainText(names);

@@ -1,10 +1,11 @@
 import { expect, test } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
-import { getControl, tap } from './support/app';
-import { openLibrary, pickImportFile, swipeRow } from './support/library';
 import { createSampleLibrary, generateLibrary } from '../dev/sampleLibrary';
 import { serializeLibraryFile } from '../src/storage/libraryFile';
+
+import { getControl, tap } from './support/app';
+import { openLibrary, pickImportFile, swipeRow } from './support/library';
 
 test('a swipe reveals the actions that delete a workout', async ({ page }) => {
   await openLibrary(page, createSampleLibrary());

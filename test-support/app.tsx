@@ -3,8 +3,9 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { App } from '../App';
-import { createFakePhone, killProcess, startProcess, type FakePhone } from './fakePhone';
 import { flushPromises } from '../dev/fakes/fakeSystemTime';
+
+import { createFakePhone, killProcess, startProcess, type FakePhone } from './fakePhone';
 
 export function setWindowSize(width: number, height: number): void {
   const size = { width, height, scale: 3, fontScale: 1 };

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
-import { createCountdown, createRounds, createStopwatch } from './segments';
 import type { Segment } from '../src/domain/workout/segment';
+
+import { createCountdown, createRounds, createStopwatch } from './segments';
 
 /** A fixed seed makes every property test reproducible. */
 export const PROPERTY_OPTIONS = { seed: 20270110, numRuns: 200 };

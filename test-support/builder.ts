@@ -1,11 +1,12 @@
 /** Drives the Builder of the rendered app. */
 import { screen } from '@testing-library/react-native';
 
+import { createSampleLibrary } from '../dev/sampleLibrary';
+import type { Library, LibraryItem } from '../src/domain/library/libraryItem';
+
 import { launchApp, setFields, tap } from './app';
 import type { FakePhone } from './fakePhone';
 import { chooseItemAction, createPhoneWith } from './library';
-import { createSampleLibrary } from '../dev/sampleLibrary';
-import type { Library, LibraryItem } from '../src/domain/library/libraryItem';
 
 export async function launchAppWith(library: Library): Promise<FakePhone> {
   return launchApp(await createPhoneWith(library));

@@ -1,5 +1,3 @@
-import { createCoreFixture } from './createCoreFixture';
-import { createRunRequest } from './segments';
 import { createFakeAudioOutput } from '../dev/fakes/fakeAudioOutput';
 import { createFakeNotifications } from '../dev/fakes/fakeNotifications';
 import { createFakeSpeech } from '../dev/fakes/fakeSpeech';
@@ -20,6 +18,9 @@ import { readRun } from '../src/storage/runRecords';
 import { loadMatchStore } from '../src/stores/matchStore';
 import { loadRoundAlertsStore } from '../src/stores/roundAlertsStore';
 import { createRunStore } from '../src/stores/runStore';
+
+import { createCoreFixture } from './createCoreFixture';
+import { createRunRequest } from './segments';
 
 /** Leaves only the boundary cues. */
 export const BOUNDARY_CUES_ONLY: Partial<Settings> = { warnSec: 0, countdownTicks: false };

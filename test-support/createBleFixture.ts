@@ -1,9 +1,10 @@
 import { PermissionsAndroid, Platform } from 'react-native';
 import { BleManager } from 'react-native-ble-plx';
 
-import { createMockBleNative } from './mockBleNative';
 import { createFakeSystemTime } from '../dev/fakes/fakeSystemTime';
 import { createBleClockLink } from '../src/services/clockLink/bleClockLink';
+
+import { createMockBleNative } from './mockBleNative';
 
 jest.mock('react-native-ble-plx/src/BleModule', () => ({
   BleModule: {},

@@ -1,9 +1,10 @@
-import { createCoreFixture } from './createCoreFixture';
 import { createFakeClockLink, FAKE_CLOCK } from '../dev/fakeClock/fakeClockLink';
 import type { FakeKeyValueStore } from '../dev/fakes/fakeKeyValueStore';
 import { startClockMirror } from '../src/effects/clockMirror';
 import { loadDeviceStore } from '../src/stores/deviceStore';
 import { loadMatchStore } from '../src/stores/matchStore';
+
+import { createCoreFixture } from './createCoreFixture';
 
 /** The core fixture plus the device store and the mirror on a fake clock, not yet connected. */
 export async function createClockFixture(keyValueStore?: FakeKeyValueStore) {

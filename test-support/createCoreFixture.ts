@@ -1,4 +1,3 @@
-import { createRunRequest } from './segments';
 import { createFakeAppLifecycle } from '../dev/fakes/fakeAppLifecycle';
 import { createFakeHaptics } from '../dev/fakes/fakeHaptics';
 import { createFakeKeyValueStore } from '../dev/fakes/fakeKeyValueStore';
@@ -12,6 +11,8 @@ import { createMessageStore } from '../src/stores/messageStore';
 import { createRunStore } from '../src/stores/runStore';
 import { loadSettingsStore } from '../src/stores/settingsStore';
 import { createViewStore } from '../src/stores/viewStore';
+
+import { createRunRequest } from './segments';
 
 /**
  * Builds the time services, storage and core stores on fakes, with the run ticking. It is for tests

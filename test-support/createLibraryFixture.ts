@@ -1,10 +1,11 @@
-import { createCoreFixture } from './createCoreFixture';
 import { createFakeFileExchange } from '../dev/fakes/fakeFileExchange';
 import { createFakeKeyValueStore, type FakeKeyValueStore } from '../dev/fakes/fakeKeyValueStore';
 import { writeLibrary } from '../dev/sampleLibrary';
 import type { Library, LibraryItem } from '../src/domain/library/libraryItem';
 import { loadLibraryStore } from '../src/stores/libraryStore';
 import { createLibraryTransfer } from '../src/stores/libraryTransfer';
+
+import { createCoreFixture } from './createCoreFixture';
 
 /** Creates a key-value store that holds `library` and has no writes on record. */
 export async function createStoreWith(library: Library): Promise<FakeKeyValueStore> {

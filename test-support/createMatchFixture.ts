@@ -1,5 +1,3 @@
-import { createCoreFixture } from './createCoreFixture';
-import { describeOutcome } from './matches';
 import { createFakeAudioOutput } from '../dev/fakes/fakeAudioOutput';
 import { createFakeNotifications } from '../dev/fakes/fakeNotifications';
 import { getBoard } from '../src/domain/match/board';
@@ -9,6 +7,9 @@ import { startMatchEvents } from '../src/effects/matchEvents';
 import { startRunCues } from '../src/effects/runCues';
 import { loadMatchStore } from '../src/stores/matchStore';
 import { loadRoundAlertsStore } from '../src/stores/roundAlertsStore';
+
+import { createCoreFixture } from './createCoreFixture';
+import { describeOutcome } from './matches';
 
 type CoreFixture = Awaited<ReturnType<typeof createCoreFixture>>;
 

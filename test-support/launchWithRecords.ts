@@ -1,4 +1,5 @@
 import { serializeRecord } from '../src/storage/recordFormat';
+
 import { launchApp } from './app';
 import { createFakePhone, type FakePhone } from './fakePhone';
 

@@ -1,10 +1,11 @@
 /** Drives the fake LED clock beside the rendered app. */
 import { act } from '@testing-library/react-native';
 
-import { advanceTime, launchApp, settle, tap } from './app';
-import { createFakePhone, type FakePhone } from './fakePhone';
 import { FAKE_CLOCK } from '../dev/fakeClock/fakeClockLink';
 import type { FakeSwitches } from '../dev/fakeClock/fakeSwitches';
+
+import { advanceTime, launchApp, settle, tap } from './app';
+import { createFakePhone, type FakePhone } from './fakePhone';
 
 export async function setClockSwitches(
   phone: FakePhone,

@@ -1,11 +1,12 @@
 /** Drives the Library tab of the rendered app. */
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { createSampleLibrary } from '../dev/sampleLibrary';
+import type { Library } from '../src/domain/library/libraryItem';
+
 import { getControl, launchApp, settle, tap } from './app';
 import { createStoreWith } from './createLibraryFixture';
 import { createFakePhone, type FakePhone } from './fakePhone';
-import { createSampleLibrary } from '../dev/sampleLibrary';
-import type { Library } from '../src/domain/library/libraryItem';
 
 export const EMPTY_LIBRARY: Library = { workouts: [], exercises: [] };
 

@@ -1,10 +1,11 @@
 /** Drives the rendered Scoreboard. */
 import { screen } from '@testing-library/react-native';
 
+import { serializeRecord } from '../src/storage/recordFormat';
+
 import { advanceTime, launchApp, readText, tap } from './app';
 import { createFakePhone, type FakePhone } from './fakePhone';
 import { REMEMBERED_CLOCK } from './rememberedClock';
-import { serializeRecord } from '../src/storage/recordFormat';
 
 type RuleSetName = 'Points' | 'Judo' | 'BJJ' | 'Karate';
 

@@ -1,4 +1,5 @@
 import type { Segment } from '../src/domain/workout/segment';
+
 import { createRunRequest } from './segments';
 
 /** Returns the records, by storage key, of a run of `segments` that is paused at its start. */

@@ -1,6 +1,7 @@
+import type { SystemTime } from '../../src/services/systemTime';
+
 import { createFakeTimer, type TimerReading } from './fakeTimer';
 import { parseFrame, type ParsedFrame } from './frameParser';
-import type { SystemTime } from '../../src/services/systemTime';
 
 const FIRMWARE = '1.0.0';
 const SEC_PER_DAY = 86_400;

@@ -1,8 +1,9 @@
-import { createFakeClock, type FakeDisplay } from './fakeClock';
-import { DEFAULT_SWITCHES, getBluetoothState, type FakeSwitches } from './fakeSwitches';
 import type { ClockLink, LinkState } from '../../src/services/clockLink/clockLink';
 import { combineSubscriptions, createEmitter, type Unsubscribe } from '../../src/services/emitter';
 import type { SystemTime } from '../../src/services/systemTime';
+
+import { createFakeClock, type FakeDisplay } from './fakeClock';
+import { DEFAULT_SWITCHES, getBluetoothState, type FakeSwitches } from './fakeSwitches';
 
 export const FAKE_CLOCK = { id: 'fake-clock', name: 'Main hall' };
 

@@ -3,9 +3,10 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Modal } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { DevPanel, type DevPanelProps } from './DevPanel';
 import { Button } from '../../src/ui/Button';
 import { FullScreen } from '../../src/ui/Screen';
+
+import { DevPanel, type DevPanelProps } from './DevPanel';
 
 /** Adds "Dev panel" to the developer menu of a development build, and shows the panel as a modal. */
 export function DevMenuPanel(panelProps: DevPanelProps): ReactElement {

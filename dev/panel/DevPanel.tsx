@@ -2,14 +2,15 @@ import { reloadAppAsync } from 'expo';
 import { useEffect, useReducer, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { FaultSwitches } from './FaultSwitches';
-import { FrameLog } from './FrameLog';
-import { LedDisplay } from './LedDisplay';
 import type { KeyValueStore } from '../../src/services/keyValueStore';
 import { spacing } from '../../src/theme/tokens';
 import { Button } from '../../src/ui/Button';
 import type { FakeClockLink } from '../fakeClock/fakeClockLink';
 import { createSampleLibrary, writeLibrary } from '../sampleLibrary';
+
+import { FaultSwitches } from './FaultSwitches';
+import { FrameLog } from './FrameLog';
+import { LedDisplay } from './LedDisplay';
 
 export interface DevPanelProps {
   clockLink: FakeClockLink;

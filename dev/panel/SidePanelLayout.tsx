@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { DevPanel, type DevPanelProps } from './DevPanel';
 import { colors, spacing } from '../../src/theme/tokens';
 import { commonStyles } from '../../src/ui/commonStyles';
 import { useIsWideWindow } from '../browserWindow';
+
+import { DevPanel, type DevPanelProps } from './DevPanel';
 
 /**
  * Shows `children` at the size of a phone beside the panel in a wide window, and alone otherwise.

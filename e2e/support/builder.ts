@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import type { Library } from '../../src/domain/library/libraryItem';
+
 import { openApp, setFields, tap } from './app';
 import { getLibraryRecords } from './library';
-import type { Library } from '../../src/domain/library/libraryItem';
 
 export async function openAppWith(page: Page, library: Library): Promise<void> {
   await openApp(page, getLibraryRecords(library));

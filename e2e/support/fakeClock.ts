@@ -1,9 +1,10 @@
 /** Drives the fake LED clock through the dev panel. */
 import { expect, type Page } from '@playwright/test';
 
-import { tap } from './app';
 import { FAKE_CLOCK } from '../../dev/fakeClock/fakeClockLink';
 import type { Device } from '../../src/storage/deviceRecord';
+
+import { tap } from './app';
 
 /** Shows the dev panel beside a phone-sized app. */
 export const WIDE_WINDOW = { width: 1280, height: 844 };

@@ -1,9 +1,10 @@
 /** Drives the Library tab in Chromium. */
 import { expect, type Page } from '@playwright/test';
 
-import { getControl, openApp, tap } from './app';
 import type { Library } from '../../src/domain/library/libraryItem';
 import { getItemKey } from '../../src/storage/libraryRecords';
+
+import { getControl, openApp, tap } from './app';
 
 /** Returns the records of `library` by storage key, as `openApp` takes them. */
 export function getLibraryRecords({ workouts, exercises }: Library): Record<string, unknown> {

@@ -1,4 +1,3 @@
-import type { Tour } from './tour';
 import {
   createExercise,
   createSampleLibrary,
@@ -8,6 +7,8 @@ import {
 import { createRounds, createStopwatch } from '../../test-support/segments';
 import { openApp, startMode, tap } from '../support/app';
 import { editWorkout, openAppWith, openNewWorkout, typeText } from '../support/builder';
+
+import type { Tour } from './tour';
 
 const LONG_NAME = 'Wednesday advanced competition squad 40c';
 

@@ -1,4 +1,3 @@
-import type { Tour } from './tour';
 import { openApp, skipTime, startMode, tap } from '../support/app';
 import {
   expectClockStatus,
@@ -6,6 +5,8 @@ import {
   REMEMBERED_CLOCK,
   tapInPanel,
 } from '../support/fakeClock';
+
+import type { Tour } from './tour';
 
 const LONG_NAME = 'Competition hall, east wall over mat 12b';
 

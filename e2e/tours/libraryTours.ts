@@ -1,6 +1,5 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { Tour } from './tour';
 import {
   createExercise,
   createSampleLibrary,
@@ -12,6 +11,8 @@ import { serializeLibraryFile } from '../../src/storage/libraryFile';
 import { createCountdown, createRounds, createStopwatch } from '../../test-support/segments';
 import { getControl, openApp, tap } from '../support/app';
 import { getLibraryRecords, openLibrary, pickImportFile, swipeRow } from '../support/library';
+
+import type { Tour } from './tour';
 
 const LONG_NAME = 'Wednesday advanced competition squad 40c';
 const WIDE_NAME = 'W'.repeat(40);

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import type { Tour } from './tour';
 import { REMEMBERED_CLOCK } from '../../test-support/rememberedClock';
 import { enterDigits, openApp, skipTime, startMode, tap } from '../support/app';
+
+import type { Tour } from './tour';
 
 const LEFT_NAME = 'Maximiliana Wolfeschlegelsteinhausen (A)';
 const RIGHT_NAME = 'Bartholomew Featherstonehaugh-Cholmondel';

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { createRunRecords } from '../../test-support/storedRun';
-import type { Tour } from './tour';
 import { createRounds, createCountdown, createStopwatch } from '../../test-support/segments';
+import { createRunRecords } from '../../test-support/storedRun';
 import { enterDigits, openApp, setFields, skipTime, startMode, tap } from '../support/app';
+
+import type { Tour } from './tour';
 
 const LONG_NAME = 'Wednesday advanced competition squad 40c';
 

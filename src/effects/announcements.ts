@@ -1,4 +1,3 @@
-import { getChangeCue } from './runCues';
 import { isBoundaryCue, MAX_CUE_DELAY_MS } from '../domain/run/cues';
 import { describeBoundary } from '../domain/run/describeBoundary';
 import type { RunState } from '../domain/run/runState';
@@ -8,6 +7,8 @@ import type { Speech } from '../services/speech';
 import type { TimeSource } from '../services/timeSource';
 import type { RunStore } from '../stores/runStore';
 import type { SettingsStore } from '../stores/settingsStore';
+
+import { getChangeCue } from './runCues';
 
 /** The bell has decayed enough by then for speech to be understood. */
 const ANNOUNCEMENT_DELAY_MS = 1200;

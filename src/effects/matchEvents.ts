@@ -1,4 +1,3 @@
-import { playCue } from './playCue';
 import { isFinishCueDue } from '../domain/match/finishCue';
 import { getNextHoldTickAt } from '../domain/match/hold';
 import { MAX_CUE_DELAY_MS } from '../domain/run/cues';
@@ -11,6 +10,8 @@ import type { MatchState, MatchStore } from '../stores/matchStore';
 import type { RoundAlertsStore } from '../stores/roundAlertsStore';
 import type { RunStore } from '../stores/runStore';
 import type { SettingsStore } from '../stores/settingsStore';
+
+import { playCue } from './playCue';
 
 interface MatchEventServices {
   scheduler: Scheduler;

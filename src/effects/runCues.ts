@@ -1,4 +1,3 @@
-import { playCue } from './playCue';
 import {
   getBoundaryAt,
   getControlCue,
@@ -15,6 +14,8 @@ import type { TimeSource } from '../services/timeSource';
 import type { RoundAlertsStore } from '../stores/roundAlertsStore';
 import type { RunStore, RunStoreState } from '../stores/runStore';
 import type { SettingsStore } from '../stores/settingsStore';
+
+import { playCue } from './playCue';
 
 interface Stores {
   roundAlertsStore: RoundAlertsStore;

@@ -1,3 +1,7 @@
+import { combineSubscriptions, type Unsubscribe } from '../services/emitter';
+import type { Services } from '../services/services';
+import type { Stores } from '../stores/stores';
+
 import { startAnnouncements } from './announcements';
 import { startBackgroundTick } from './backgroundTick';
 import { startClockMirror } from './clockMirror';
@@ -12,9 +16,6 @@ import { startScreenAwake } from './screenAwake';
 import { startScreenReaderPhases } from './screenReaderPhases';
 import { startViewExit } from './viewExit';
 import { startWriteRetries } from './writeRetries';
-import { combineSubscriptions, type Unsubscribe } from '../services/emitter';
-import type { Services } from '../services/services';
-import type { Stores } from '../stores/stores';
 
 /**
  * Subscribers run in this order. The two that play cues come first, so that nothing delays a cue

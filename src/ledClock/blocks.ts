@@ -1,8 +1,9 @@
-import type { Block, TimerState } from './frameCodec';
 import { toCountdownSec } from '../domain/duration';
 import { getSegmentAt, type RunPlan } from '../domain/run/runPlan';
 import { getCurrentPhase, getPhaseDurationMs, type RunState } from '../domain/run/runState';
 import { getSegmentTiming } from '../domain/workout/phases';
+
+import type { Block, TimerState } from './frameCodec';
 
 /** Numbers the sets of a plan consecutively, without building a block for each. */
 export interface BlockLayout {

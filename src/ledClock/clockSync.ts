@@ -1,3 +1,10 @@
+import type { LedScore } from '../domain/match/ledScore';
+import { isSamePosition, type RunState } from '../domain/run/runState';
+import { advanceRun } from '../domain/run/transitions';
+import type { Unsubscribe } from '../services/emitter';
+import type { Scheduler } from '../services/scheduler';
+import type { TimeSource } from '../services/timeSource';
+
 import { getTimerState } from './blocks';
 import type { Delivery } from './delivery';
 import {
@@ -10,12 +17,6 @@ import {
   type DisplayMode,
 } from './frameCodec';
 import { createScheduleUpload } from './scheduleUpload';
-import type { LedScore } from '../domain/match/ledScore';
-import { isSamePosition, type RunState } from '../domain/run/runState';
-import { advanceRun } from '../domain/run/transitions';
-import type { Unsubscribe } from '../services/emitter';
-import type { Scheduler } from '../services/scheduler';
-import type { TimeSource } from '../services/timeSource';
 
 const TIMER_REPEAT_MS = 30_000;
 

@@ -1,9 +1,10 @@
-import type { Delivery } from './delivery';
-import { openSession, type ConnectionFailure, type Session } from './session';
 import type { ClockLink } from '../services/clockLink/clockLink';
 import type { Unsubscribe } from '../services/emitter';
 import type { Scheduler } from '../services/scheduler';
 import type { TimeSource } from '../services/timeSource';
+
+import type { Delivery } from './delivery';
+import { openSession, type ConnectionFailure, type Session } from './session';
 
 const RECONNECT_INTERVAL_MS = 5000;
 const RECONNECT_WINDOW_MS = 60_000;

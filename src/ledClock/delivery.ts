@@ -1,8 +1,9 @@
-import { callLink } from './callLink';
-import { decodeReply, encodeFrame, SEQUENCE_COUNT, type Reply } from './frameCodec';
 import type { ClockLink } from '../services/clockLink/clockLink';
 import { createEmitter, type Unsubscribe } from '../services/emitter';
 import type { Scheduler } from '../services/scheduler';
+
+import { callLink } from './callLink';
+import { decodeReply, encodeFrame, SEQUENCE_COUNT, type Reply } from './frameCodec';
 
 export const ACK_TIMEOUT_MS = 2000;
 

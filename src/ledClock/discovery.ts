@@ -1,7 +1,8 @@
-import { callLink } from './callLink';
-import { addAdvertisement, type FoundClock } from './foundClocks';
 import type { BluetoothState, ClockLink, ScanOutcome } from '../services/clockLink/clockLink';
 import type { Unsubscribe } from '../services/emitter';
+
+import { callLink } from './callLink';
+import { addAdvertisement, type FoundClock } from './foundClocks';
 
 export interface DiscoveryState {
   /** `unchecked` until the user scans or a remembered clock is tried. */

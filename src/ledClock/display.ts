@@ -1,5 +1,6 @@
-import type { DisplayMode } from './frameCodec';
 import { isRunInProgress, type RunState } from '../domain/run/runState';
+
+import type { DisplayMode } from './frameCodec';
 
 /** An idle or finished run can outlive its screen, but is shown only while that is in focus. */
 export function getDisplayMode(

@@ -1,5 +1,6 @@
-import type { ClockIdentity } from './connection';
 import type { Advertisement } from '../services/clockLink/clockLink';
+
+import type { ClockIdentity } from './connection';
 
 const UNNAMED_CLOCK_NAME = 'LED clock';
 

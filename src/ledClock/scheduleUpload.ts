@@ -1,3 +1,5 @@
+import type { RunState } from '../domain/run/runState';
+
 import {
   createBlockLayout,
   getCurrentBlockIndex,
@@ -6,7 +8,6 @@ import {
 } from './blocks';
 import type { Delivery } from './delivery';
 import { encodeBlock, encodeClear } from './frameCodec';
-import type { RunState } from '../domain/run/runState';
 
 const SLOT_COUNT = 32;
 

@@ -1,3 +1,7 @@
+import type { ClockLink } from '../services/clockLink/clockLink';
+import { combineSubscriptions, type Unsubscribe } from '../services/emitter';
+import type { Scheduler } from '../services/scheduler';
+
 import { callLink } from './callLink';
 import { ACK_TIMEOUT_MS, createDelivery, type Delivery } from './delivery';
 import {
@@ -7,9 +11,6 @@ import {
   HELLO_COMMAND,
   PROTOCOL_VERSION,
 } from './frameCodec';
-import type { ClockLink } from '../services/clockLink/clockLink';
-import { combineSubscriptions, type Unsubscribe } from '../services/emitter';
-import type { Scheduler } from '../services/scheduler';
 
 /** Bounds a link whose `connect` never settles. It covers connection, discovery and HELLO. */
 const OPEN_TIMEOUT_MS = 15_000;

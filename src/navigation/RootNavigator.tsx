@@ -8,8 +8,6 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState, type ReactElement } from 'react';
 
-import type { StackRoutes } from './routes';
-import { TabNavigator } from './TabNavigator';
 import type { RunState } from '../domain/run/runState';
 import { useServices, useStores } from '../features/app/appContext';
 import { getRunRoute } from '../features/run/getRunRoute';
@@ -24,6 +22,9 @@ import type { FocusedView } from '../stores/viewStore';
 import { colors } from '../theme/tokens';
 import { OverlayProvider } from '../ui/overlays';
 import { useWindowLayout } from '../ui/useWindowLayout';
+
+import type { StackRoutes } from './routes';
+import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 

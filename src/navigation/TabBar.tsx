@@ -2,13 +2,14 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { TabRoutes } from './routes';
 import { RunBanner } from '../features/run/RunBanner';
 import { colors, radii, spacing } from '../theme/tokens';
 import { commonStyles } from '../ui/commonStyles';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+
+import type { TabRoutes } from './routes';
 
 const TAB_ICONS: Record<keyof TabRoutes, { selected: IconName; unselected: IconName }> = {
   Home: { selected: 'timer', unselected: 'timer-outline' },

@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 
+import type { Exercise, Workout } from '../domain/library/libraryItem';
+
 import type { RecordSchema } from './recordFormat';
 import { nameSchema, segmentListSchema, segmentSchema, segmentValuesSchema } from './segmentSchema';
-import type { Exercise, Workout } from '../domain/library/libraryItem';
 
 /** Accepts any UTC offset and converts to UTC, so that the string order is the time order. */
 const timestampSchema = v.pipe(

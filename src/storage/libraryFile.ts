@@ -1,10 +1,11 @@
 import * as v from 'valibot';
 
+import type { Library, LibraryItem } from '../domain/library/libraryItem';
+
 import { describeItemIssue } from './describeItemIssue';
 import { exportedExerciseSchema, exportedWorkoutSchema } from './itemSchemas';
 import { isRecordTooLarge, type RecordSchema } from './recordFormat';
 import { nameSchema } from './segmentSchema';
-import type { Library, LibraryItem } from '../domain/library/libraryItem';
 
 export const MAX_FILE_BYTES = 20_000_000;
 const FILE_FORMAT = 'roundhouse-library';

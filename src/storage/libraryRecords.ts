@@ -1,12 +1,13 @@
 import * as v from 'valibot';
 
+import { sortItems } from '../domain/library/itemLists';
+import { isWorkout, type Library, type LibraryItem } from '../domain/library/libraryItem';
+
 import { describeItemIssue } from './describeItemIssue';
 import { exerciseSchema, workoutSchema } from './itemSchemas';
 import { STORAGE_KEYS } from './keys';
 import { isRecordTooLarge, type RecordSchema } from './recordFormat';
 import type { RecordStorage } from './recordStorage';
-import { sortItems } from '../domain/library/itemLists';
-import { isWorkout, type Library, type LibraryItem } from '../domain/library/libraryItem';
 
 export interface StoredLibrary extends Library {
   /** The number of records that could not be opened. Null when the keys could not be listed. */

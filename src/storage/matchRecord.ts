@@ -1,13 +1,14 @@
 import * as v from 'valibot';
 
-import { STORAGE_KEYS } from './keys';
-import type { RecordSchema } from './recordFormat';
-import type { RecordStorage } from './recordStorage';
-import { createRangeSchema, nameSchema } from './segmentSchema';
 import { RULE_SETS, SCORE_ACTIONS, SIDES, type Match } from '../domain/match/match';
 import { areScoresInRange, getTally } from '../domain/match/tally';
 import { DURATION_RANGE } from '../domain/workout/limits';
 import type { TimeSource } from '../services/timeSource';
+
+import { STORAGE_KEYS } from './keys';
+import type { RecordSchema } from './recordFormat';
+import type { RecordStorage } from './recordStorage';
+import { createRangeSchema, nameSchema } from './segmentSchema';
 
 const side = v.picklist(SIDES);
 const action = v.picklist(SCORE_ACTIONS);

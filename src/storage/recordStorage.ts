@@ -1,8 +1,9 @@
-import { STORAGE_KEYS } from './keys';
-import { parseRecord, serializeRecord, type RecordSchema } from './recordFormat';
 import { createEmitter, type Unsubscribe } from '../services/emitter';
 import type { KeyValueStore } from '../services/keyValueStore';
 import type { TimeSource } from '../services/timeSource';
+
+import { STORAGE_KEYS } from './keys';
+import { parseRecord, serializeRecord, type RecordSchema } from './recordFormat';
 
 /** Versioned, validated records on a key-value store. Writes are queued and land in order. */
 export interface RecordStorage {

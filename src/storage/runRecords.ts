@@ -1,9 +1,5 @@
 import * as v from 'valibot';
 
-import { STORAGE_KEYS } from './keys';
-import { isRecordTooLarge, type RecordSchema } from './recordFormat';
-import type { RecordStorage } from './recordStorage';
-import { segmentListSchema } from './segmentSchema';
 import { createRunPlan, type RunDefinition, type RunPlan } from '../domain/run/runPlan';
 import {
   deriveRunState,
@@ -14,6 +10,11 @@ import {
 import { advanceRun, MAX_ADDED_MS } from '../domain/run/transitions';
 import { getPhaseCount } from '../domain/workout/phases';
 import type { TimeSource } from '../services/timeSource';
+
+import { STORAGE_KEYS } from './keys';
+import { isRecordTooLarge, type RecordSchema } from './recordFormat';
+import type { RecordStorage } from './recordStorage';
+import { segmentListSchema } from './segmentSchema';
 
 const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 

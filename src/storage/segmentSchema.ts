@@ -1,6 +1,5 @@
 import * as v from 'valibot';
 
-import type { RecordSchema } from './recordFormat';
 import { getLabelError, getNameError } from '../domain/name';
 import {
   isInRange,
@@ -9,6 +8,8 @@ import {
   type ValueRange,
 } from '../domain/workout/limits';
 import { hasRounds, TIMER_MODES, type Segment } from '../domain/workout/segment';
+
+import type { RecordSchema } from './recordFormat';
 
 type SegmentValues = Omit<Segment, 'id'>;
 

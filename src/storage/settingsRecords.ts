@@ -1,12 +1,13 @@
 import * as v from 'valibot';
 
-import { STORAGE_KEYS } from './keys';
-import type { RecordStorage } from './recordStorage';
-import { createRangeSchema, segmentSchema } from './segmentSchema';
 import { WARN_SEC_OPTIONS, type Settings } from '../domain/settings';
 import { SEGMENT_FIELD_RANGES } from '../domain/workout/limits';
 import { createModeValues, type ModeValues } from '../domain/workout/modeValues';
 import type { TimerMode } from '../domain/workout/segment';
+
+import { STORAGE_KEYS } from './keys';
+import type { RecordStorage } from './recordStorage';
+import { createRangeSchema, segmentSchema } from './segmentSchema';
 
 /** Falls back to `defaults` field by field, so one invalid field does not reset the others. */
 export async function readSettings(storage: RecordStorage, defaults: Settings): Promise<Settings> {

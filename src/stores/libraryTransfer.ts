@@ -1,12 +1,13 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
-import type { LibraryStore } from './libraryStore';
 import { getExportFileName } from '../domain/library/exportFileName';
 import { planImport, type ImportPlan } from '../domain/library/importPlan';
 import { isWorkout, type Library, type LibraryItem } from '../domain/library/libraryItem';
 import type { FileExchange } from '../services/fileExchange';
 import type { TimeSource } from '../services/timeSource';
 import { MAX_FILE_BYTES, parseLibraryFile, serializeLibraryFile } from '../storage/libraryFile';
+
+import type { LibraryStore } from './libraryStore';
 
 const SHARE_FAILURE_TEXT = "Couldn't share the file. Check your phone's free space and try again.";
 const READ_FAILURE_TEXT =

@@ -1,8 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createMatchTimerActions, pauseOwnRun, type MatchTimerActions } from './matchTimerActions';
-import type { MessageStore } from './messageStore';
-import type { RunStore } from './runStore';
 import { getBoard, type Board } from '../domain/match/board';
 import { endHold, moveHold, pauseHold, resumeHold } from '../domain/match/hold';
 import type { Match, MatchEvent, RuleSet, ScoreAction, Side } from '../domain/match/match';
@@ -14,6 +11,10 @@ import type { Haptics } from '../services/haptics';
 import type { TimeSource } from '../services/timeSource';
 import { readMatch, writeMatch } from '../storage/matchRecord';
 import type { RecordStorage } from '../storage/recordStorage';
+
+import { createMatchTimerActions, pauseOwnRun, type MatchTimerActions } from './matchTimerActions';
+import type { MessageStore } from './messageStore';
+import type { RunStore } from './runStore';
 
 /** An action that the rules do not allow does nothing. */
 export interface MatchState extends MatchTimerActions {

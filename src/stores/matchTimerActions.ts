@@ -1,4 +1,3 @@
-import type { RunStore } from './runStore';
 import { MS_PER_SEC } from '../domain/duration';
 import { advanceHold, getHold, getHoldWinAt, pauseHold, resumeHold } from '../domain/match/hold';
 import type { Match } from '../domain/match/match';
@@ -12,6 +11,8 @@ import { getDisplaySec } from '../domain/run/runTimes';
 import { advanceRun } from '../domain/run/transitions';
 import { DURATION_RANGE, isInRange } from '../domain/workout/limits';
 import type { TimeSource } from '../services/timeSource';
+
+import type { RunStore } from './runStore';
 
 /** Each control does nothing unless `getMatchTimer` offers it. */
 export interface MatchTimerActions {

@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { RunStore } from './runStore';
 import { isRunInProgress } from '../domain/run/runState';
 import type {
   NotificationPermission,
@@ -9,6 +8,8 @@ import type {
 } from '../services/notifications/notifications';
 import { STORAGE_KEYS } from '../storage/keys';
 import type { RecordStorage } from '../storage/recordStorage';
+
+import type { RunStore } from './runStore';
 
 const preferencesSchema = v.object({
   isOptedIn: v.boolean(),

@@ -1,10 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { MessageStore } from './messageStore';
 import { createRunPlan, type RunDefinition } from '../domain/run/runPlan';
 import { createRun, type RunState } from '../domain/run/runState';
 import * as transitions from '../domain/run/transitions';
 import type { TimeSource } from '../services/timeSource';
+
+import type { MessageStore } from './messageStore';
 
 /** What produced the current run state. Everything except `tick` and `restore` is a control. */
 export type RunChangeCause =

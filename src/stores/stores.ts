@@ -1,3 +1,7 @@
+import type { Services } from '../services/services';
+import { createRecordStorage, type RecordStorage } from '../storage/recordStorage';
+import { readRun } from '../storage/runRecords';
+
 import { loadDeviceStore, type DeviceStore } from './deviceStore';
 import { loadLibraryStore, type LibraryStore } from './libraryStore';
 import { createLibraryTransfer, type LibraryTransfer } from './libraryTransfer';
@@ -7,9 +11,6 @@ import { loadRoundAlertsStore, type RoundAlertsStore } from './roundAlertsStore'
 import { createRunStore, type RunStore } from './runStore';
 import { loadSettingsStore, type SettingsStore } from './settingsStore';
 import { createViewStore, type ViewStore } from './viewStore';
-import type { Services } from '../services/services';
-import { createRecordStorage, type RecordStorage } from '../storage/recordStorage';
-import { readRun } from '../storage/runRecords';
 
 export interface Stores {
   storage: RecordStorage;

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { radii, sizes, spacing } from '../theme/tokens';
+
 import { BUTTON_COLORS, type ButtonVariant } from './buttonVariants';
 import { Icon, type IconName } from './Icon';
 import { Text, type TextVariant } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
-import { radii, sizes, spacing } from '../theme/tokens';
 
 /** `tile` stacks the icon over a small label. `hero` is the main control of a full-screen view. */
 type ButtonSize = 'small' | 'medium' | 'large' | 'tile' | 'hero';

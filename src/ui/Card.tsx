@@ -1,8 +1,9 @@
 import { Children, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { commonStyles } from './commonStyles';
 import { colors, spacing } from '../theme/tokens';
+
+import { commonStyles } from './commonStyles';
 
 export function Card({ style, ...props }: ViewProps): ReactElement {
   return <View style={[commonStyles.card, styles.card, style]} {...props} />;

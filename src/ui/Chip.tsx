@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { colors, radii, spacing } from '../theme/tokens';
+
 import { commonStyles } from './commonStyles';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { colors, radii, spacing } from '../theme/tokens';
 
 interface ChipProps {
   label: string;

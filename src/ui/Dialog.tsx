@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { colors, motion, radii, spacing } from '../theme/tokens';
+
 import { Button } from './Button';
 import type { ButtonVariant } from './buttonVariants';
 import { commonStyles } from './commonStyles';
 import { useAndroidBackButton, useCloseOverlay } from './overlays';
 import { Text } from './Text';
-import { colors, motion, radii, spacing } from '../theme/tokens';
 
 interface DialogProps {
   title: string;

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { colors, spacing } from '../theme/tokens';
+
 import { commonStyles } from './commonStyles';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Text } from './Text';
-import { colors, spacing } from '../theme/tokens';
 
 interface EmptyStateProps {
   icon: IconName;

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
 import { colors } from '../theme/tokens';
+
+import { Icon, type IconName } from './Icon';
 
 const BADGE_SIZES = { medium: 44, large: 56, hero: 88 } as const;
 

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { radii } from '../theme/tokens';
+
 import { BUTTON_COLORS, type ButtonVariant } from './buttonVariants';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
-import { radii } from '../theme/tokens';
 
 export interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   icon: IconName;

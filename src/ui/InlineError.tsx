@@ -1,9 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
+import { colors, spacing } from '../theme/tokens';
+
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { colors, spacing } from '../theme/tokens';
 
 /** Shows and announces `message`. Renders nothing when it is null. */
 export function InlineError({ message }: { message: string | null }): ReactElement | null {

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { colors } from '../theme/tokens';
+
 import { Icon, type IconName } from './Icon';
 import { useCloseOverlay } from './overlays';
 import { PressableRow } from './Row';
 import { Sheet } from './Sheet';
-import { colors } from '../theme/tokens';
 
 export interface MenuItem {
   label: string;

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { colors, sizes, spacing } from '../theme/tokens';
+
 import { commonStyles } from './commonStyles';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
-import { colors, sizes, spacing } from '../theme/tokens';
 
 interface RowProps {
   title: string;

@@ -2,8 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { commonStyles } from './commonStyles';
 import { colors, spacing } from '../theme/tokens';
+
+import { commonStyles } from './commonStyles';
 
 interface ContainerProps {
   children: ReactNode;

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { sizes, spacing } from '../theme/tokens';
+
 import { commonStyles } from './commonStyles';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { sizes, spacing } from '../theme/tokens';
 
 interface ScreenHeaderProps {
   title: string;

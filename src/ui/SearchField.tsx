@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes, spacing, typography } from '../theme/tokens';
-import { TextInput } from './TextInput';
+
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { TextInput } from './TextInput';
 
 interface SearchFieldProps {
   label: string;

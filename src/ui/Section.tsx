@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { colors, spacing } from '../theme/tokens';
+
 import { commonStyles } from './commonStyles';
 import { Text } from './Text';
-import { colors, spacing } from '../theme/tokens';
 
 interface SectionProps {
   title: string;

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { colors, radii, spacing } from '../theme/tokens';
+
 import { commonStyles } from './commonStyles';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { colors, radii, spacing } from '../theme/tokens';
 
 interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];

@@ -9,11 +9,12 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { colors, motion, radii, sizes, spacing } from '../theme/tokens';
+
 import { commonStyles } from './commonStyles';
 import { IconButton } from './IconButton';
 import { useAndroidBackButton, useCloseOverlay } from './overlays';
 import { Text } from './Text';
-import { colors, motion, radii, sizes, spacing } from '../theme/tokens';
 
 interface SheetProps {
   title: string;

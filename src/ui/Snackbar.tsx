@@ -1,10 +1,11 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
+import { colors, radii, sizes, spacing } from '../theme/tokens';
+
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { colors, radii, sizes, spacing } from '../theme/tokens';
 
 interface SnackbarProps {
   text: string;

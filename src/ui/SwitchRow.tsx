@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { PressableRow } from './Row';
 import { colors, motion, radii } from '../theme/tokens';
+
+import { PressableRow } from './Row';
 
 const TRACK_WIDTH = 50;
 const THUMB_SIZE = 26;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes, spacing, typography } from '../theme/tokens';
+
 import { InlineError } from './InlineError';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';

@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 
 import { colors, radii } from '../theme/tokens';
+
 import { commonStyles } from './commonStyles';
 
 export interface TextInputProps extends NativeTextInputProps {

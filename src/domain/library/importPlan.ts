@@ -1,5 +1,6 @@
-import { appendCopyNumber, createNameAllocator, getNameKey } from './itemNames';
 import { formatCount } from '../formatCount';
+
+import { appendCopyNumber, createNameAllocator, getNameKey } from './itemNames';
 import {
   getItemSegments,
   type Exercise,

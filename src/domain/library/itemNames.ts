@@ -1,4 +1,5 @@
 import { getNameError, MAX_NAME_LENGTH } from '../name';
+
 import { isWorkout, type Library, type LibraryItem } from './libraryItem';
 
 /**

@@ -1,3 +1,5 @@
+import { toCountUpSec } from '../duration';
+
 import { getHold } from './hold';
 import type { Match, ScoreAction, Side, Tally } from './match';
 import { getResult, getStage, isScoringOpen, type MatchStage } from './result';
@@ -5,7 +7,6 @@ import type { SideColor, SideScore } from './rules';
 import { RULES } from './ruleSets';
 import { getSideName, getSideScore, getTally, hasScores } from './tally';
 import { canRecordEvent } from './transitions';
-import { toCountUpSec } from '../duration';
 
 export interface ScoreButton {
   action: ScoreAction;

@@ -1,9 +1,10 @@
 /** The judo hold timer. Each transition returns `match` itself when it has no effect. */
+import { MS_PER_SEC } from '../duration';
+
 import { getHoldAction, getWinningHoldMs } from './judo';
 import { getOpposite, type HoldEvent, type Match, type MatchEvent, type Side } from './match';
 import { findHolder, isScoringOpen } from './result';
 import { getTally } from './tally';
-import { MS_PER_SEC } from '../duration';
 
 interface Hold {
   event: HoldEvent;

@@ -1,12 +1,13 @@
+import type { RunDefinition } from '../run/runPlan';
+import { isRunInProgress, type RunState, type RunStatus } from '../run/runState';
+import { getDisplaySec, getMaxDisplaySec } from '../run/runTimes';
+import { createSegment } from '../workout/segment';
+
 import { getHold } from './hold';
 import type { Match } from './match';
 import { getStage, isTimeUp } from './result';
 import { RULES } from './ruleSets';
 import { getTally } from './tally';
-import type { RunDefinition } from '../run/runPlan';
-import { isRunInProgress, type RunState, type RunStatus } from '../run/runState';
-import { getDisplaySec, getMaxDisplaySec } from '../run/runTimes';
-import { createSegment } from '../workout/segment';
 
 /** The timer that the Scoreboard shows. */
 export interface MatchTimer {

@@ -1,10 +1,11 @@
+import { DURATION_RANGE, OPTIONAL_DURATION_RANGE, type ValueRange } from '../workout/limits';
+
 import { BJJ_RULES } from './bjj';
 import { JUDO_RULES } from './judo';
 import { KARATE_RULES } from './karate';
 import type { RuleSet } from './match';
 import { POINTS_RULES } from './points';
 import type { Rules } from './rules';
-import { DURATION_RANGE, OPTIONAL_DURATION_RANGE, type ValueRange } from '../workout/limits';
 
 export const RULES: Record<RuleSet, Rules> = {
   points: POINTS_RULES,

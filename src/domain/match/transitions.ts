@@ -1,10 +1,11 @@
 /** Changes to a match's events. Each function returns `match` itself when it has no effect. */
+import { getNameError } from '../name';
+
 import { createHoldScore, getHold, pauseHold } from './hold';
 import { createTally, SIDES, type Match, type MatchEvent, type RuleSet, type Tally } from './match';
 import { findHolder, getStage, isScoringOpen } from './result';
 import { RULES } from './ruleSets';
 import { applyEvent, areScoresInRange, getSideName, getTally, hasScores } from './tally';
-import { getNameError } from '../name';
 
 /** The depth of Undo. It bounds the stored record and the cost of deriving the scores. */
 const MAX_EVENT_COUNT = 100;

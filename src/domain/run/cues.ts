@@ -1,4 +1,5 @@
 import { MS_PER_SEC } from '../duration';
+
 import { getCurrentPhase, getPhaseDurationMs, isSamePosition, type RunState } from './runState';
 
 export const CUES = [

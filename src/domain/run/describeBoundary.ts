@@ -1,6 +1,7 @@
-import { getCurrentPhase, getCurrentSegment, type RunState } from './runState';
 import { getPhase, getSegmentTiming } from '../workout/phases';
 import { getSegmentName, getStationName } from '../workout/segment';
+
+import { getCurrentPhase, getCurrentSegment, type RunState } from './runState';
 
 /** Null parts do not apply to the current phase. */
 function listPhaseParts(run: RunState): (string | null)[] {

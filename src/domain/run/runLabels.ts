@@ -1,3 +1,6 @@
+import { getPhase } from '../workout/phases';
+import { getSegmentName, getStationName, hasRounds } from '../workout/segment';
+
 import {
   getCurrentPhase,
   getCurrentSegment,
@@ -5,8 +8,6 @@ import {
   type RunPhase,
   type RunState,
 } from './runState';
-import { getPhase } from '../workout/phases';
-import { getSegmentName, getStationName, hasRounds } from '../workout/segment';
 
 export const PHASE_WORDS: Record<RunPhase, string> = {
   idle: 'READY',

@@ -1,7 +1,8 @@
 import { MS_PER_SEC } from '../duration';
-import { getSegmentAt, type RunPlan } from './runPlan';
 import { getPhase, getPhaseCount, type Phase, type PhaseKind } from '../workout/phases';
 import type { Segment } from '../workout/segment';
+
+import { getSegmentAt, type RunPlan } from './runPlan';
 
 export type RunStatus = 'idle' | 'running' | 'paused' | 'finished';
 

@@ -1,6 +1,7 @@
 import { MS_PER_SEC, toCountdownSec, toCountUpSec } from '../duration';
-import { getCurrentPhase, getPhaseDurationMs, type RunState } from './runState';
 import type { TotalDuration } from '../workout/totals';
+
+import { getCurrentPhase, getPhaseDurationMs, type RunState } from './runState';
 
 /** Returns the seconds that the large digits show. */
 export function getDisplaySec(run: RunState): number {

@@ -3,6 +3,7 @@
  * expect a run that `advanceRun` has brought up to the current time.
  */
 import { MAX_DURATION_SEC, MS_PER_SEC } from '../duration';
+
 import {
   createRun,
   deriveRunState,

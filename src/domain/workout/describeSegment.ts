@@ -1,5 +1,6 @@
 import { formatDuration } from '../duration';
 import { formatCount } from '../formatCount';
+
 import { getSegmentTiming } from './phases';
 import { hasRounds, type Segment } from './segment';
 

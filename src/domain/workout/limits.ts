@@ -1,4 +1,5 @@
 import { formatDuration, MAX_DURATION_SEC } from '../duration';
+
 import type { Segment } from './segment';
 
 export const MAX_COUNT = 99;

@@ -1,4 +1,5 @@
 import { formatDuration } from '../duration';
+
 import type { Segment, TimerMode } from './segment';
 
 export interface Preset {

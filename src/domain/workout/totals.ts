@@ -1,4 +1,5 @@
 import { formatDuration } from '../duration';
+
 import { getPhase, getPhaseCount } from './phases';
 import type { Segment } from './segment';
 

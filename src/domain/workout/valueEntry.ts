@@ -1,5 +1,6 @@
 /** How the keypad and the − and + buttons turn taps into a value. */
 import { SEC_PER_MINUTE } from '../duration';
+
 import type { ValueRange } from './limits';
 
 /** A count takes one digit more than it needs, so 100 gets a message instead of becoming 10. */

@@ -2,11 +2,12 @@ import { loadAsync as loadFonts } from 'expo-font';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
-import { AppContext } from './appContext';
 import { startEffects } from '../../effects/startEffects';
 import type { Services } from '../../services/services';
 import { loadStores, type Stores } from '../../stores/stores';
 import { fontAssets } from '../../theme/fontAssets';
+
+import { AppContext } from './appContext';
 
 interface AppLoaderProps {
   services: Services;

@@ -3,9 +3,10 @@ import { StyleSheet } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useMessageStore } from './appContext';
 import { colors, motion, spacing } from '../../theme/tokens';
 import { Snackbar } from '../../ui/Snackbar';
+
+import { useMessageStore } from './appContext';
 
 const TONE_ICONS = {
   success: { name: 'checkmark-circle', color: colors.green },

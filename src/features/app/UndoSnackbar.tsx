@@ -2,8 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useMessageStore, useStores } from './appContext';
 import { Snackbar } from '../../ui/Snackbar';
+
+import { useMessageStore, useStores } from './appContext';
 
 /** Shows the Undo offer at the bottom of its parent, which a screen picks to cover no control. */
 export function UndoSnackbar({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {

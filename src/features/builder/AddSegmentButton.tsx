@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SegmentEditor } from './SegmentEditor';
 import { formatCount } from '../../domain/formatCount';
 import type { Segment } from '../../domain/workout/segment';
 import { colors, radii, sizes } from '../../theme/tokens';
@@ -11,6 +10,8 @@ import { useShowOverlay } from '../../ui/overlays';
 import { useServices, useStores } from '../app/appContext';
 import { ItemPickerSheet } from '../setup/ItemPickerSheet';
 import { useModeMenuItems } from '../setup/useModeMenuItems';
+
+import { SegmentEditor } from './SegmentEditor';
 
 /** Offers the modes and the saved exercises. `onAdd` receives a segment with a new `id`. */
 export function AddSegmentButton({ onAdd }: { onAdd: (segment: Segment) => void }): ReactElement {

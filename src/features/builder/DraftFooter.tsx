@@ -3,14 +3,15 @@ import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { DraftStore } from './draftStore';
-import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
 import { commonStyles } from '../../ui/commonStyles';
 import { ScreenFooter } from '../../ui/Screen';
 import { useRunLauncher } from '../run/useRunLauncher';
 import { TotalSummary } from '../timeline/TotalSummary';
+
+import type { DraftStore } from './draftStore';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 interface DraftFooterProps {
   draftStore: DraftStore;

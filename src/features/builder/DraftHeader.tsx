@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { DraftStore } from './draftStore';
 import { formatCount } from '../../domain/formatCount';
 import { spacing } from '../../theme/tokens';
 import { RowGroup } from '../../ui/Card';
@@ -11,6 +10,8 @@ import { InlineError } from '../../ui/InlineError';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { TextField } from '../../ui/TextField';
+
+import type { DraftStore } from './draftStore';
 
 /** What precedes the segments. It holds both errors, so scrolling to the top shows either. */
 export function DraftHeader({ draftStore }: { draftStore: DraftStore }): ReactElement {

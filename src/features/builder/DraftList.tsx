@@ -4,15 +4,16 @@ import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { useStore } from 'zustand';
 
+import type { Segment } from '../../domain/workout/segment';
+import { sizes, spacing } from '../../theme/tokens';
+import { commonStyles } from '../../ui/commonStyles';
+import { UndoSnackbar } from '../app/UndoSnackbar';
+
 import { AddSegmentButton } from './AddSegmentButton';
 import { DraftHeader } from './DraftHeader';
 import type { DraftStore } from './draftStore';
 import { SegmentCard } from './SegmentCard';
 import { useSegmentActions } from './useSegmentActions';
-import type { Segment } from '../../domain/workout/segment';
-import { sizes, spacing } from '../../theme/tokens';
-import { commonStyles } from '../../ui/commonStyles';
-import { UndoSnackbar } from '../app/UndoSnackbar';
 
 /** The list's own pan activates in any direction, and would take iOS's back swipe. */
 const DRAG_ACTIVATION_OFFSET = 8;

@@ -2,7 +2,6 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
-import { SEGMENT_ACTIONS, type PerformSegmentAction } from './useSegmentActions';
 import { describeSegment } from '../../domain/workout/describeSegment';
 import { getSegmentName, type Segment } from '../../domain/workout/segment';
 import { colors, spacing } from '../../theme/tokens';
@@ -12,6 +11,8 @@ import { MenuSheet } from '../../ui/MenuSheet';
 import { useShowOverlay } from '../../ui/overlays';
 import { Touchable } from '../../ui/Touchable';
 import { SegmentRow } from '../timeline/SegmentRow';
+
+import { SEGMENT_ACTIONS, type PerformSegmentAction } from './useSegmentActions';
 
 /** Above this, the text needs the full width and the two controls go below it. */
 const MAX_INLINE_FONT_SCALE = 1.3;

@@ -2,10 +2,11 @@ import { useFocusEffect, useNavigation, usePreventRemove } from '@react-navigati
 import { useCallback, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { createDraftStore, hasUnsavedChanges, type DraftStore } from './draftStore';
 import type { StackRoutes } from '../../navigation/routes';
 import { useConfirmDiscard } from '../../ui/useConfirmDiscard';
 import { useServices, useStores } from '../app/appContext';
+
+import { createDraftStore, hasUnsavedChanges, type DraftStore } from './draftStore';
 
 /** Creates the screen's draft, and asks before the screen is left with unsaved changes. */
 export function useDraft({ workoutId, addedSegment }: StackRoutes['Builder']): DraftStore {

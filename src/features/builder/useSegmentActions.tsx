@@ -1,11 +1,12 @@
 import { useCallback } from 'react';
 
-import type { DraftStore } from './draftStore';
-import { SegmentEditor } from './SegmentEditor';
 import type { Segment } from '../../domain/workout/segment';
 import type { MenuItem } from '../../ui/MenuSheet';
 import { useShowOverlay } from '../../ui/overlays';
 import { useServices, useStores } from '../app/appContext';
+
+import type { DraftStore } from './draftStore';
+import { SegmentEditor } from './SegmentEditor';
 
 /** The menu of a segment, which is also its list of accessibility actions. */
 export const SEGMENT_ACTIONS = [

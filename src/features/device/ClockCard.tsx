@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { ClockPreview } from './ClockPreview';
-import { FAILURE_MESSAGES } from './notices';
-import { selectCurrentClock, selectIsRemembered } from './selectors';
 import type { ConnectionState } from '../../ledClock/connection';
 import { colors, radii, spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
@@ -13,6 +10,10 @@ import { Icon } from '../../ui/Icon';
 import { InlineError } from '../../ui/InlineError';
 import { Text } from '../../ui/Text';
 import { useDeviceStore, useStores } from '../app/appContext';
+
+import { ClockPreview } from './ClockPreview';
+import { FAILURE_MESSAGES } from './notices';
+import { selectCurrentClock, selectIsRemembered } from './selectors';
 
 function describeConnection(connection: ConnectionState): string {
   switch (connection.status) {

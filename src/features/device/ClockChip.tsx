@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { BLUETOOTH_NOTICES } from './notices';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
 import { commonStyles } from '../../ui/commonStyles';
 import { Icon } from '../../ui/Icon';
@@ -9,6 +8,8 @@ import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { useWindowLayout } from '../../ui/useWindowLayout';
 import { useDeviceStore, useStores } from '../app/appContext';
+
+import { BLUETOOTH_NOTICES } from './notices';
 
 const STATUS_LOOKS = {
   disconnected: { text: 'Disconnected', color: colors.secondaryText },

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { BrightnessRow } from './BrightnessRow';
-import { selectIsRemembered } from './selectors';
 import { colors } from '../../theme/tokens';
 import { RowGroup } from '../../ui/Card';
 import { Dialog } from '../../ui/Dialog';
@@ -9,6 +7,9 @@ import { useShowOverlay } from '../../ui/overlays';
 import { PressableRow } from '../../ui/Row';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { useDeviceStore, useStores } from '../app/appContext';
+
+import { BrightnessRow } from './BrightnessRow';
+import { selectIsRemembered } from './selectors';
 
 /** Renders nothing unless the current clock is the remembered one, as a connected clock always is. */
 export function ClockSettings(): ReactElement | null {

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
-import type { Notice } from './notices';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { useDeviceStore, useServices, useStores } from '../app/appContext';
+
+import type { Notice } from './notices';
 
 /** Fills the Device tab while there is no clock to show. */
 export function DeviceNotice({ scanLabel, ...notice }: Notice): ReactElement {

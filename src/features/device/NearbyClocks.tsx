@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { FoundClockRow } from './FoundClockRow';
-import { SCAN_NOTICES } from './notices';
-import { selectCurrentClock } from './selectors';
 import { colors, sizes, spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
@@ -11,6 +8,10 @@ import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { useDeviceStore, useStores } from '../app/appContext';
+
+import { FoundClockRow } from './FoundClockRow';
+import { SCAN_NOTICES } from './notices';
+import { selectCurrentClock } from './selectors';
 
 /** The list is empty only beside a current clock, so these two notices speak of other clocks. */
 const EMPTY_LIST_NOTICES = {

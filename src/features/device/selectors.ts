@@ -1,6 +1,7 @@
-import { BLUETOOTH_NOTICES, SCAN_NOTICES, type Notice } from './notices';
 import type { ClockIdentity } from '../../ledClock/connection';
 import type { DeviceState } from '../../stores/deviceStore';
+
+import { BLUETOOTH_NOTICES, SCAN_NOTICES, type Notice } from './notices';
 
 /** Returns the clock of the last connection attempt, or else the remembered one. */
 export function selectCurrentClock({ connection, device }: DeviceState): ClockIdentity | null {

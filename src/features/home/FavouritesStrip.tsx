@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { FavouriteCard } from './FavouriteCard';
 import { getFavourites } from '../../domain/library/itemLists';
 import { colors, spacing } from '../../theme/tokens';
 import { commonStyles } from '../../ui/commonStyles';
@@ -9,6 +8,8 @@ import { Icon } from '../../ui/Icon';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { useLibraryStore } from '../app/appContext';
+
+import { FavouriteCard } from './FavouriteCard';
 
 export function FavouritesStrip(): ReactElement {
   const favourites = useLibraryStore(getFavourites);

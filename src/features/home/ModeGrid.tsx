@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ModeTile } from './ModeTile';
 import { describeSegment } from '../../domain/workout/describeSegment';
 import { MODE_NAMES, TIMER_MODES } from '../../domain/workout/segment';
 import { Section } from '../../ui/Section';
 import { useSettingsStore } from '../app/appContext';
 import { MODE_ICONS } from '../setup/modeIcons';
+
+import { ModeTile } from './ModeTile';
 
 export function ModeGrid(): ReactElement {
   const navigation = useNavigation();

@@ -2,7 +2,6 @@ import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
-import { ImportRow } from './ImportRow';
 import {
   describeAdditions,
   describeImport,
@@ -17,6 +16,8 @@ import { useCloseOverlay } from '../../ui/overlays';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { useStores } from '../app/appContext';
+
+import { ImportRow } from './ImportRow';
 
 /** More rows go into a virtualized list, in a sheet of fixed height. */
 const MAX_FITTED_ROW_COUNT = 8;

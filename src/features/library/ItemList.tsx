@@ -2,15 +2,16 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, Keyboard, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
-import { LibraryRow } from './LibraryRow';
-import { SearchField } from '../../ui/SearchField';
-import { useSwipedRow } from './useSwipedRow';
 import { isSearchable, searchItems } from '../../domain/library/itemLists';
 import type { LibraryItem, ListName } from '../../domain/library/libraryItem';
 import { colors, radii, spacing } from '../../theme/tokens';
 import { commonStyles } from '../../ui/commonStyles';
 import { IconButton } from '../../ui/IconButton';
+import { SearchField } from '../../ui/SearchField';
 import { Text } from '../../ui/Text';
+
+import { LibraryRow } from './LibraryRow';
+import { useSwipedRow } from './useSwipedRow';
 
 const FAB_SIZE = 64;
 const CREATE_LABELS: Record<ListName, string> = {

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { ItemList } from './ItemList';
-import { useCreateItem } from './useCreateItem';
 import type { ListName } from '../../domain/library/libraryItem';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { useLibraryStore } from '../app/appContext';
+
+import { ItemList } from './ItemList';
+import { useCreateItem } from './useCreateItem';
 
 const EMPTY_STATES = {
   workouts: {

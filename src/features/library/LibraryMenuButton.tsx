@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ImportSheet } from './ImportSheet';
 import type { ListName } from '../../domain/library/libraryItem';
 import { spacing } from '../../theme/tokens';
 import { Dialog } from '../../ui/Dialog';
@@ -10,6 +9,8 @@ import { IconButton } from '../../ui/IconButton';
 import { MenuSheet, type MenuItem } from '../../ui/MenuSheet';
 import { useShowOverlay } from '../../ui/overlays';
 import { useLibraryStore, useStores } from '../app/appContext';
+
+import { ImportSheet } from './ImportSheet';
 
 interface LibraryMenuButtonProps {
   /** Receives a list to which an import added items. */

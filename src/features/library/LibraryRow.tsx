@@ -1,10 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ItemSummary } from './ItemSummary';
-import { SwipeableRow, type SwipeableRef } from './SwipeableRow';
-import { useItemActions } from './useItemActions';
-import { useOpenItem } from './useOpenItem';
 import {
   describeSegments,
   getItemSegments,
@@ -19,6 +15,11 @@ import { useShowOverlay } from '../../ui/overlays';
 import { Touchable } from '../../ui/Touchable';
 import { useStores } from '../app/appContext';
 import { MODE_ICONS } from '../setup/modeIcons';
+
+import { ItemSummary } from './ItemSummary';
+import { SwipeableRow, type SwipeableRef } from './SwipeableRow';
+import { useItemActions } from './useItemActions';
+import { useOpenItem } from './useOpenItem';
 
 interface LibraryRowProps {
   item: LibraryItem;

@@ -6,6 +6,7 @@ import { MenuSheet } from '../../ui/MenuSheet';
 import { useShowOverlay } from '../../ui/overlays';
 import { useServices } from '../app/appContext';
 import { useModeMenuItems } from '../setup/useModeMenuItems';
+
 import { ExerciseSheet } from './ExerciseSheet';
 
 /** Returns a function that opens the Builder, or asks for the mode of a new exercise. */

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { ExerciseSheet } from './ExerciseSheet';
 import { isWorkout, type LibraryItem } from '../../domain/library/libraryItem';
 import { Dialog } from '../../ui/Dialog';
 import type { MenuItem } from '../../ui/MenuSheet';
 import { useShowOverlay } from '../../ui/overlays';
 import { useStores } from '../app/appContext';
+
+import { ExerciseSheet } from './ExerciseSheet';
 
 interface ItemActions {
   swipeActions: MenuItem[];

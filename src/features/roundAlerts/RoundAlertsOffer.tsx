@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTurnOnRoundAlerts } from './useTurnOnRoundAlerts';
 import { isRunInProgress } from '../../domain/run/runState';
 import { shouldOfferRoundAlerts } from '../../stores/roundAlertsStore';
 import { spacing } from '../../theme/tokens';
@@ -11,6 +10,8 @@ import { commonStyles } from '../../ui/commonStyles';
 import { IconBadge } from '../../ui/IconBadge';
 import { Row } from '../../ui/Row';
 import { useRoundAlertsStore, useRunStore, useStores } from '../app/appContext';
+
+import { useTurnOnRoundAlerts } from './useTurnOnRoundAlerts';
 
 /** The card on Home that offers round alerts once, after the first run. */
 export function RoundAlertsOffer(): ReactElement | null {

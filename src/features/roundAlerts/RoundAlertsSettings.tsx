@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { useTurnOnRoundAlerts } from './useTurnOnRoundAlerts';
 import { areRoundAlertsOn } from '../../stores/roundAlertsStore';
 import { colors } from '../../theme/tokens';
 import { RowGroup } from '../../ui/Card';
@@ -8,6 +7,8 @@ import { PressableRow } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { useRoundAlertsStore, useServices, useStores } from '../app/appContext';
+
+import { useTurnOnRoundAlerts } from './useTurnOnRoundAlerts';
 
 export function RoundAlertsSettings(): ReactElement {
   const { systemSettings } = useServices();

@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RunDigits } from './RunDigits';
-import { useRun } from './useRun';
 import { formatDuration } from '../../domain/duration';
 import { formatRound, formatSegmentPosition, PHASE_WORDS } from '../../domain/run/runLabels';
 import { getCurrentPhase } from '../../domain/run/runState';
@@ -18,6 +16,9 @@ import { useWindowLayout } from '../../ui/useWindowLayout';
 import { useStores } from '../app/appContext';
 import { FullScreenHeader } from '../app/FullScreenHeader';
 import { UndoSnackbar } from '../app/UndoSnackbar';
+
+import { RunDigits } from './RunDigits';
+import { useRun } from './useRun';
 
 export function DoneView(): ReactElement {
   const navigation = useNavigation();

@@ -2,15 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PanelCaption } from './PanelCaption';
-import { PhaseProgress } from './PhaseProgress';
-import type { RunLockProps } from './runLock';
-import { SegmentLine } from './RunOverview';
-import { RunPanel } from './RunPanel';
-import { RunTotal } from './RunTotal';
-import { SegmentListSheet } from './SegmentListSheet';
-import { UnlockButton } from './UnlockButton';
-import { useRunControls } from './useRunControls';
 import { sizes, spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
 import { commonStyles } from '../../ui/commonStyles';
@@ -20,6 +11,16 @@ import { useShowOverlay } from '../../ui/overlays';
 import { useWindowLayout } from '../../ui/useWindowLayout';
 import { UndoSnackbar } from '../app/UndoSnackbar';
 import { ClockChip } from '../device/ClockChip';
+
+import { PanelCaption } from './PanelCaption';
+import { PhaseProgress } from './PhaseProgress';
+import type { RunLockProps } from './runLock';
+import { SegmentLine } from './RunOverview';
+import { RunPanel } from './RunPanel';
+import { RunTotal } from './RunTotal';
+import { SegmentListSheet } from './SegmentListSheet';
+import { UnlockButton } from './UnlockButton';
+import { useRunControls } from './useRunControls';
 
 /** The controls sit beside the panel on a phone, and below it on a tablet's squarer screen. */
 export function LandscapeRun({ isLocked, onLockChange }: RunLockProps): ReactElement {

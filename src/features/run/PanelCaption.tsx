@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useRun } from './useRun';
 import { getActivityText, getFollowingStationName } from '../../domain/run/runLabels';
 import { colors, spacing } from '../../theme/tokens';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { useWindowLayout } from '../../ui/useWindowLayout';
+
+import { useRun } from './useRun';
 
 /** What athletes do now and next, or that the run is paused. */
 export function PanelCaption({ color }: { color: string }): ReactElement {

@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useRun } from './useRun';
 import { formatRound, formatSet, PHASE_WORDS } from '../../domain/run/runLabels';
 import { spacing } from '../../theme/tokens';
 import { commonStyles } from '../../ui/commonStyles';
 import { Text } from '../../ui/Text';
 import { useWindowLayout } from '../../ui/useWindowLayout';
+
+import { useRun } from './useRun';
 
 interface PanelHeaderProps {
   color: string;

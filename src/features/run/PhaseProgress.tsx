@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useRun } from './useRun';
 import { getPhaseProgress } from '../../domain/run/runTimes';
 import { radii } from '../../theme/tokens';
+
+import { useRun } from './useRun';
 
 /** The elapsed part of the phase. It keeps its space, but is invisible, on an open stopwatch. */
 export function PhaseProgress({ color }: { color: string }): ReactElement {

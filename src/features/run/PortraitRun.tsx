@@ -1,6 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { radii, sizes, spacing } from '../../theme/tokens';
+import { Button } from '../../ui/Button';
+import { commonStyles } from '../../ui/commonStyles';
+import { IconButton } from '../../ui/IconButton';
+import { useWindowLayout } from '../../ui/useWindowLayout';
+import { FullScreenHeader } from '../app/FullScreenHeader';
+import { UndoSnackbar } from '../app/UndoSnackbar';
+
 import { PanelCaption } from './PanelCaption';
 import { PhaseProgress } from './PhaseProgress';
 import type { RunLockProps } from './runLock';
@@ -10,13 +18,6 @@ import { RunTotal } from './RunTotal';
 import { UnlockButton } from './UnlockButton';
 import { useRun } from './useRun';
 import { useRunControls } from './useRunControls';
-import { radii, sizes, spacing } from '../../theme/tokens';
-import { Button } from '../../ui/Button';
-import { commonStyles } from '../../ui/commonStyles';
-import { IconButton } from '../../ui/IconButton';
-import { useWindowLayout } from '../../ui/useWindowLayout';
-import { FullScreenHeader } from '../app/FullScreenHeader';
-import { UndoSnackbar } from '../app/UndoSnackbar';
 
 export function PortraitRun({ isLocked, onLockChange }: RunLockProps): ReactElement {
   const name = useRun((run) => run.plan.name);

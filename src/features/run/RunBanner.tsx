@@ -2,9 +2,6 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getRunRoute } from './getRunRoute';
-import { getPanelColors } from './panelColors';
-import { useRun } from './useRun';
 import { formatDuration } from '../../domain/duration';
 import { formatRound, PHASE_WORDS } from '../../domain/run/runLabels';
 import { getCurrentSegment, isRunInProgress, type RunState } from '../../domain/run/runState';
@@ -16,6 +13,10 @@ import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { useRunStore, useStores } from '../app/appContext';
+
+import { getRunRoute } from './getRunRoute';
+import { getPanelColors } from './panelColors';
+import { useRun } from './useRun';
 
 /** Shows above the tabs a run that is in progress, or a training run that finished meanwhile. */
 export function RunBanner(): ReactElement | null {

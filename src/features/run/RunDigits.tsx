@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { useRun } from './useRun';
 import { formatDuration } from '../../domain/duration';
 import { getDisplaySec, getMaxDisplaySec } from '../../domain/run/runTimes';
 import { FittedText } from '../../ui/FittedText';
+
+import { useRun } from './useRun';
 
 /** The large time, which keeps one size within a phase. */
 export function RunDigits({ color, testID }: { color: string; testID: string }): ReactElement {

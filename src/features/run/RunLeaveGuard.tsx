@@ -1,4 +1,5 @@
 import { useRunStore, useStores } from '../app/appContext';
+
 import { useLeaveConfirmation } from './useLeaveConfirmation';
 
 /** A component of its own, so that Start and Pause do not re-render the whole screen. */

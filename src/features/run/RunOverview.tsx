@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SegmentListSheet } from './SegmentListSheet';
-import { useRun } from './useRun';
 import {
   formatSegmentPosition,
   getFollowingStationName,
@@ -14,6 +12,9 @@ import { useShowOverlay } from '../../ui/overlays';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { Timeline } from '../timeline/Timeline';
+
+import { SegmentListSheet } from './SegmentListSheet';
+import { useRun } from './useRun';
 
 interface SegmentLineProps {
   color?: string;

@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { radii, spacing } from '../../theme/tokens';
+import { useWindowLayout } from '../../ui/useWindowLayout';
+
 import { getPanelColors } from './panelColors';
 import { PanelHeader } from './PanelHeader';
 import { RunDigits } from './RunDigits';
 import { useRun } from './useRun';
-import { radii, spacing } from '../../theme/tokens';
-import { useWindowLayout } from '../../ui/useWindowLayout';
 
 interface RunPanelProps {
   renderHeaderCenter?: (color: string) => ReactNode;

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useRun } from './useRun';
 import { formatDuration } from '../../domain/duration';
 import { getElapsedSec, getRemainingTotal } from '../../domain/run/runTimes';
 import { formatTotalDuration } from '../../domain/workout/totals';
 import { colors, spacing } from '../../theme/tokens';
 import { Text } from '../../ui/Text';
 import { useWindowLayout } from '../../ui/useWindowLayout';
+
+import { useRun } from './useRun';
 
 interface RunTotalProps {
   kind: 'Elapsed' | 'Remaining';

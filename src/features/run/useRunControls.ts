@@ -1,4 +1,3 @@
-import { useRun } from './useRun';
 import { isFinalStopwatch } from '../../domain/run/runLabels';
 import {
   getNextPosition,
@@ -8,6 +7,8 @@ import {
 import { canAddTime } from '../../domain/run/transitions';
 import type { IconName } from '../../ui/Icon';
 import { useStores } from '../app/appContext';
+
+import { useRun } from './useRun';
 
 interface RunControl {
   label: string;

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SIDE_COLORS } from './sideColors';
-import { useBoardMetrics } from './useBoardMetrics';
 import { radii, spacing } from '../../theme/tokens';
 import { FittedText } from '../../ui/FittedText';
 import { Text } from '../../ui/Text';
 import { useWindowLayout } from '../../ui/useWindowLayout';
 import { useMatchStore } from '../app/appContext';
+
+import { SIDE_COLORS } from './sideColors';
+import { useBoardMetrics } from './useBoardMetrics';
 
 /** The seconds of a judo hold, in the holder's colour. Renders nothing without a hold. */
 export function HoldCard(): ReactElement | null {

@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { sizes } from '../../theme/tokens';
+import { commonStyles } from '../../ui/commonStyles';
+import { useWindowLayout } from '../../ui/useWindowLayout';
+import { ClockChip } from '../device/ClockChip';
+
 import { DelayedUndoSnackbar } from './DelayedUndoSnackbar';
 import { HoldCard } from './HoldCard';
 import { MatchToolbar } from './MatchToolbar';
@@ -10,10 +15,6 @@ import { SidePanel } from './SidePanel';
 import { TimerButton } from './TimerButton';
 import { TimerReadout } from './TimerReadout';
 import { useBoardMetrics } from './useBoardMetrics';
-import { sizes } from '../../theme/tokens';
-import { commonStyles } from '../../ui/commonStyles';
-import { useWindowLayout } from '../../ui/useWindowLayout';
-import { ClockChip } from '../device/ClockChip';
 
 const TABLET_BUTTON_HEIGHT = 104;
 

@@ -2,9 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { UndoButton } from './UndoButton';
-import { useBoardMetrics } from './useBoardMetrics';
-import { useMatchControls } from './useMatchControls';
 import { Button } from '../../ui/Button';
 import { commonStyles } from '../../ui/commonStyles';
 import { IconButton } from '../../ui/IconButton';
@@ -12,6 +9,10 @@ import { MenuSheet, type MenuItem } from '../../ui/MenuSheet';
 import { useShowOverlay } from '../../ui/overlays';
 import { useWindowLayout } from '../../ui/useWindowLayout';
 import { ClockChip } from '../device/ClockChip';
+
+import { UndoButton } from './UndoButton';
+import { useBoardMetrics } from './useBoardMetrics';
+import { useMatchControls } from './useMatchControls';
 
 export const LEAVE_LABEL = 'Leave scoreboard';
 

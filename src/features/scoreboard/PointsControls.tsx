@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useBoardMetrics } from './useBoardMetrics';
-import { useScoreAction } from './useScoreAction';
 import type { Side } from '../../domain/match/match';
 import { colors, radii, sizes } from '../../theme/tokens';
 import { commonStyles } from '../../ui/commonStyles';
@@ -10,6 +8,9 @@ import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { useWindowLayout } from '../../ui/useWindowLayout';
 import { useMatchStore } from '../app/appContext';
+
+import { useBoardMetrics } from './useBoardMetrics';
+import { useScoreAction } from './useScoreAction';
 
 export function PointsControls({ side }: { side: Side }): ReactElement {
   const { isLandscape, isTablet } = useWindowLayout();

@@ -1,6 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { RULE_SETS } from '../../domain/match/match';
+import { RULES } from '../../domain/match/ruleSets';
+import { sizes, spacing } from '../../theme/tokens';
+import { commonStyles } from '../../ui/commonStyles';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { useWindowLayout } from '../../ui/useWindowLayout';
+import { useMatchStore } from '../app/appContext';
+import { FullScreenHeader } from '../app/FullScreenHeader';
+
 import { DelayedUndoSnackbar } from './DelayedUndoSnackbar';
 import { HoldCard } from './HoldCard';
 import { LEAVE_LABEL, MatchToolbar } from './MatchToolbar';
@@ -11,14 +20,6 @@ import { TimerButton } from './TimerButton';
 import { TimerReadout } from './TimerReadout';
 import { useBoardMetrics } from './useBoardMetrics';
 import { useChangeRuleSet } from './useChangeRuleSet';
-import { RULE_SETS } from '../../domain/match/match';
-import { RULES } from '../../domain/match/ruleSets';
-import { sizes, spacing } from '../../theme/tokens';
-import { commonStyles } from '../../ui/commonStyles';
-import { SegmentedControl } from '../../ui/SegmentedControl';
-import { useWindowLayout } from '../../ui/useWindowLayout';
-import { useMatchStore } from '../app/appContext';
-import { FullScreenHeader } from '../app/FullScreenHeader';
 
 const RULE_SET_OPTIONS = RULE_SETS.map((value) => ({ value, label: RULES[value].name }));
 

@@ -1,9 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { SIDE_COLORS } from './sideColors';
-import { useBoardMetrics } from './useBoardMetrics';
-import { useMatchControls } from './useMatchControls';
 import { RULES } from '../../domain/match/ruleSets';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
@@ -11,6 +8,10 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { useWindowLayout } from '../../ui/useWindowLayout';
 import { useMatchStore } from '../app/appContext';
+
+import { SIDE_COLORS } from './sideColors';
+import { useBoardMetrics } from './useBoardMetrics';
+import { useMatchControls } from './useMatchControls';
 
 const DECISION_COLORS = { fill: colors.amber, onFill: colors.background };
 

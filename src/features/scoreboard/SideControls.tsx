@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { PointsControls } from './PointsControls';
-import { HoldButton, ScoreButton, SenshuButton } from './SportButtons';
-import { useBoardMetrics } from './useBoardMetrics';
 import type { Side } from '../../domain/match/match';
 import { RULES } from '../../domain/match/ruleSets';
 import { commonStyles } from '../../ui/commonStyles';
 import { useWindowLayout } from '../../ui/useWindowLayout';
 import { useMatchStore } from '../app/appContext';
+
+import { PointsControls } from './PointsControls';
+import { HoldButton, ScoreButton, SenshuButton } from './SportButtons';
+import { useBoardMetrics } from './useBoardMetrics';
 
 /** One competitor's buttons. Their positions depend on the rule set and the window alone. */
 export function SideControls({ side }: { side: Side }): ReactElement {

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useBoardMetrics } from './useBoardMetrics';
 import { LOSING_SHIDO_COUNT } from '../../domain/match/judo';
 import type { Side } from '../../domain/match/match';
 import { colors, spacing } from '../../theme/tokens';
 import { Text } from '../../ui/Text';
 import { useMatchStore } from '../app/appContext';
+
+import { useBoardMetrics } from './useBoardMetrics';
 
 /** One card for each possible shido, filled when it has been given. */
 export function ShidoCards({ side, color }: { side: Side; color: string }): ReactElement {

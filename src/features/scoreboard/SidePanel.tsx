@@ -1,10 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SIDE_COLORS } from './sideColors';
-import { ShidoCards, SideBadges } from './SideMarks';
-import { SideScore } from './SideScore';
-import { useBoardMetrics } from './useBoardMetrics';
 import type { Side } from '../../domain/match/match';
 import { getNameError } from '../../domain/name';
 import { spacing } from '../../theme/tokens';
@@ -15,6 +11,11 @@ import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { useWindowLayout } from '../../ui/useWindowLayout';
 import { useMatchStore, useStores } from '../app/appContext';
+
+import { SIDE_COLORS } from './sideColors';
+import { ShidoCards, SideBadges } from './SideMarks';
+import { SideScore } from './SideScore';
+import { useBoardMetrics } from './useBoardMetrics';
 
 /** One competitor's name, score and penalties, in the colour of their corner. */
 export function SidePanel({ side }: { side: Side }): ReactElement {

@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SIDE_COLORS } from './sideColors';
-import { useBoardMetrics } from './useBoardMetrics';
-import { useScoreAction } from './useScoreAction';
 import type { ScoreAction, Side } from '../../domain/match/match';
 import { colors, sizes } from '../../theme/tokens';
 import { Button, type ButtonProps } from '../../ui/Button';
 import type { TextVariant } from '../../ui/Text';
 import { useWindowLayout } from '../../ui/useWindowLayout';
 import { useMatchStore, useStores } from '../app/appContext';
+
+import { SIDE_COLORS } from './sideColors';
+import { useBoardMetrics } from './useBoardMetrics';
+import { useScoreAction } from './useScoreAction';
 
 /** Tinted with its side's colour, because in portrait the two sides' buttons form one grid. */
 function GridButton({ side, ...props }: ButtonProps & { side: Side }): ReactElement {

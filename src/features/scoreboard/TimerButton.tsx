@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useMatchTimer } from './useMatchTimer';
-import { useTimeSheets } from './useTimeSheets';
 import { radii, sizes, spacing } from '../../theme/tokens';
 import { Button, type ButtonProps } from '../../ui/Button';
 import { useWindowLayout } from '../../ui/useWindowLayout';
 import { useStores } from '../app/appContext';
 import { useConfirmReplaceRun } from '../run/useRunLauncher';
+
+import { useMatchTimer } from './useMatchTimer';
+import { useTimeSheets } from './useTimeSheets';
 
 /** Starts and pauses the timer, or adds one to a Points match. */
 export function TimerButton({ style }: { style: StyleProp<ViewStyle> }): ReactElement {

@@ -1,10 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getMatchCaption, getTrainingCaption } from './timerCaption';
-import { useBoardMetrics } from './useBoardMetrics';
-import { useMatchTimer } from './useMatchTimer';
-import { useTimeSheets } from './useTimeSheets';
 import { formatDuration } from '../../domain/duration';
 import { colors, radii, spacing } from '../../theme/tokens';
 import { FittedText } from '../../ui/FittedText';
@@ -12,6 +8,11 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { useMatchStore, useRunStore } from '../app/appContext';
+
+import { getMatchCaption, getTrainingCaption } from './timerCaption';
+import { useBoardMetrics } from './useBoardMetrics';
+import { useMatchTimer } from './useMatchTimer';
+import { useTimeSheets } from './useTimeSheets';
 
 /** The time and its state. While the time can be changed, a tap on it opens the sheet for that. */
 export function TimerReadout(): ReactElement {

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useBoardMetrics } from './useBoardMetrics';
 import { colors, spacing } from '../../theme/tokens';
 import { commonStyles } from '../../ui/commonStyles';
 import { Icon } from '../../ui/Icon';
@@ -9,6 +8,8 @@ import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { useWindowLayout } from '../../ui/useWindowLayout';
 import { useMatchStore, useStores } from '../app/appContext';
+
+import { useBoardMetrics } from './useBoardMetrics';
 
 /** Names what it takes back. */
 export function UndoButton(): ReactElement {

@@ -1,12 +1,13 @@
-import { useChangeRuleSet } from './useChangeRuleSet';
-import { useMatchTimer } from './useMatchTimer';
-import { useTimeSheets } from './useTimeSheets';
 import { RULE_SETS, SIDES } from '../../domain/match/match';
 import { RULES } from '../../domain/match/ruleSets';
 import type { IconName } from '../../ui/Icon';
 import { MenuSheet } from '../../ui/MenuSheet';
 import { useShowOverlay } from '../../ui/overlays';
 import { useMatchStore, useStores } from '../app/appContext';
+
+import { useChangeRuleSet } from './useChangeRuleSet';
+import { useMatchTimer } from './useMatchTimer';
+import { useTimeSheets } from './useTimeSheets';
 
 interface MatchControl {
   label: string;

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { SoundsSheet } from './SoundsSheet';
 import { WARN_SEC_OPTIONS } from '../../domain/settings';
 import { RowGroup } from '../../ui/Card';
 import { MenuSheet } from '../../ui/MenuSheet';
@@ -9,6 +8,8 @@ import { PressableRow } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { useSettingsStore, useStores } from '../app/appContext';
+
+import { SoundsSheet } from './SoundsSheet';
 
 const WARNING_TITLE = 'Warning before the end';
 

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { KeypadSheet } from './KeypadSheet';
 import {
   formatValue,
   getFieldValue,
@@ -17,6 +16,8 @@ import { RepeatButton } from '../../ui/RepeatButton';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { useWindowLayout } from '../../ui/useWindowLayout';
+
+import { KeypadSheet } from './KeypadSheet';
 
 const FIELDS: Record<SegmentField, { label: string; testID: string; color: string }> = {
   durationSec: { label: 'Duration', testID: 'field-duration', color: colors.green },

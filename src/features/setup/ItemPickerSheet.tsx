@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MODE_ICONS } from './modeIcons';
 import { isSearchable, searchItems } from '../../domain/library/itemLists';
 import { describeSegments, isWorkout, type LibraryItem } from '../../domain/library/libraryItem';
 import { describeSegment } from '../../domain/workout/describeSegment';
@@ -13,9 +12,11 @@ import { Icon, type IconName } from '../../ui/Icon';
 import { IconBadge } from '../../ui/IconBadge';
 import { useCloseOverlay } from '../../ui/overlays';
 import { PressableRow } from '../../ui/Row';
+import { SearchField } from '../../ui/SearchField';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { SearchField } from '../../ui/SearchField';
+
+import { MODE_ICONS } from './modeIcons';
 
 interface ItemPickerSheetProps<Item> {
   title: string;

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ItemPickerSheet } from './ItemPickerSheet';
 import type { Segment } from '../../domain/workout/segment';
 import { Button } from '../../ui/Button';
 import { commonStyles } from '../../ui/commonStyles';
@@ -10,6 +9,8 @@ import { NameSheet } from '../../ui/NameSheet';
 import { useShowOverlay } from '../../ui/overlays';
 import { useWindowLayout } from '../../ui/useWindowLayout';
 import { useServices, useStores } from '../app/appContext';
+
+import { ItemPickerSheet } from './ItemPickerSheet';
 
 /** Mode Setup's "Save as exercise" and "Add to workout". */
 export function SaveButtons({ segment }: { segment: Segment }): ReactElement {

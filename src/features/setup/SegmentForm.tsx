@@ -1,8 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { FieldRow } from './FieldRow';
-import { PresetChips } from './PresetChips';
-import { SetsSheet } from './SetsSheet';
 import { describeSetsAndStations } from '../../domain/workout/describeSegment';
 import type { SegmentField } from '../../domain/workout/limits';
 import { hasRounds, type Segment, type TimerMode } from '../../domain/workout/segment';
@@ -10,6 +7,10 @@ import { Card, RowGroup } from '../../ui/Card';
 import { useShowOverlay } from '../../ui/overlays';
 import { PressableRow } from '../../ui/Row';
 import { TotalSummary } from '../timeline/TotalSummary';
+
+import { FieldRow } from './FieldRow';
+import { PresetChips } from './PresetChips';
+import { SetsSheet } from './SetsSheet';
 
 function getModeFields(mode: TimerMode): SegmentField[] {
   if (hasRounds(mode)) return ['workSec', 'restSec', 'rounds', 'prepSec'];

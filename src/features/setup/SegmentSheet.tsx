@@ -1,13 +1,14 @@
 import { useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 
-import { SegmentForm } from './SegmentForm';
 import type { Segment } from '../../domain/workout/segment';
 import { Button } from '../../ui/Button';
 import { useCloseOverlay } from '../../ui/overlays';
 import { Sheet } from '../../ui/Sheet';
 import { TextField } from '../../ui/TextField';
 import { useConfirmDiscard } from '../../ui/useConfirmDiscard';
+
+import { SegmentForm } from './SegmentForm';
 
 interface SegmentSheetProps {
   title: string;

@@ -1,7 +1,5 @@
 import { useState, type ReactElement } from 'react';
 
-import { FieldRow } from './FieldRow';
-import { StationList } from './StationList';
 import type { Segment } from '../../domain/workout/segment';
 import { colors } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
@@ -9,6 +7,9 @@ import { RowGroup } from '../../ui/Card';
 import { useCloseOverlay } from '../../ui/overlays';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+
+import { FieldRow } from './FieldRow';
+import { StationList } from './StationList';
 
 interface SetsSheetProps {
   initialSegment: Segment;

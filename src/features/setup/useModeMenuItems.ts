@@ -2,6 +2,7 @@ import { describeSegment } from '../../domain/workout/describeSegment';
 import { MODE_NAMES, TIMER_MODES, type Segment } from '../../domain/workout/segment';
 import type { MenuItem } from '../../ui/MenuSheet';
 import { useServices, useSettingsStore } from '../app/appContext';
+
 import { MODE_ICONS } from './modeIcons';
 
 /** Lists the modes. `onPick` receives a new segment with the mode's values and the default prep. */

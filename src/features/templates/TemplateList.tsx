@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { TemplateCard } from './TemplateCard';
 import { WORKOUT_TEMPLATES } from '../../domain/library/templates';
 import { colors, spacing } from '../../theme/tokens';
 import { Text } from '../../ui/Text';
+
+import { TemplateCard } from './TemplateCard';
 
 export function TemplateList(): ReactElement {
   const { bottom } = useSafeAreaInsets();

@@ -10,6 +10,7 @@ import { FittedText, getFittedAspectRatio } from '../../ui/FittedText';
 import { Text } from '../../ui/Text';
 import { useWindowLayout } from '../../ui/useWindowLayout';
 import { useSettingsStore } from '../app/appContext';
+
 import { useWallTime } from './useWallTime';
 
 /** The width of the seconds beside the digits in landscape, as a multiple of the digits' height. */

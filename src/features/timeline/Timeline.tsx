@@ -1,10 +1,11 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PHASE_COLORS } from './phaseColors';
 import type { RunPosition } from '../../domain/run/runState';
 import type { Segment } from '../../domain/workout/segment';
 import { countReachedBars, getTimelineBars } from '../../domain/workout/timeline';
+
+import { PHASE_COLORS } from './phaseColors';
 
 interface TimelineProps {
   segments: readonly Segment[];

@@ -1,12 +1,13 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Timeline } from './Timeline';
 import type { Segment } from '../../domain/workout/segment';
 import { formatTotalDuration, getTotalDuration } from '../../domain/workout/totals';
 import { colors, spacing } from '../../theme/tokens';
 import { commonStyles } from '../../ui/commonStyles';
 import { Text } from '../../ui/Text';
+
+import { Timeline } from './Timeline';
 
 /** The live total above the timeline. */
 export function TotalSummary({ segments }: { segments: readonly Segment[] }): ReactElement {

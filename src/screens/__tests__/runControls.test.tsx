@@ -12,8 +12,8 @@ import {
   tap,
 } from '../../../test-support/app';
 import { launchWithRecords } from '../../../test-support/launchWithRecords';
-import { createRunRecords } from '../../../test-support/storedRun';
 import { createCountdown, createRounds } from '../../../test-support/segments';
+import { createRunRecords } from '../../../test-support/storedRun';
 
 const CLASS_SEGMENTS = [
   createCountdown(480, { label: 'Warm-up' }),

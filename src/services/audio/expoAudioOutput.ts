@@ -6,12 +6,13 @@ import {
 } from 'expo-audio';
 import { Platform } from 'react-native';
 
-import { BACKGROUND_TICK_INTERVAL_MS, type AudioOutput, type BackgroundLabel } from './audioOutput';
-import { createCuePlayers } from './cuePlayers';
 import silence from '../../../assets/sounds/silence.wav';
 import type { Cue } from '../../domain/run/cues';
 import { createEmitter } from '../emitter';
 import { createSerialQueue } from '../serialQueue';
+
+import { BACKGROUND_TICK_INTERVAL_MS, type AudioOutput, type BackgroundLabel } from './audioOutput';
+import { createCuePlayers } from './cuePlayers';
 
 /**
  * The audio session is active while the background tick is on or a cue plays. iOS refuses to

@@ -1,8 +1,9 @@
 import { PermissionsAndroid, Platform, type Permission } from 'react-native';
 import { BleManager, State } from 'react-native-ble-plx';
 
-import type { BluetoothState, ClockLink } from './clockLink';
 import { createEmitter } from '../emitter';
+
+import type { BluetoothState, ClockLink } from './clockLink';
 
 interface BleAdapter extends Pick<
   ClockLink,

@@ -1,12 +1,13 @@
 import type { Subscription } from 'react-native-ble-plx';
 
+import { createEmitter } from '../emitter';
+import type { SystemTime } from '../systemTime';
+
 import { createBleAdapter } from './bleAdapter';
 import { createBleScanner } from './bleScanner';
 import type { ClockLink, LinkState } from './clockLink';
 import { createReplyBuffer } from './replyBuffer';
 import { NOTIFY_CHARACTERISTIC_UUID, SERVICE_UUID, WRITE_CHARACTERISTIC_UUID } from './uuids';
-import { createEmitter } from '../emitter';
-import type { SystemTime } from '../systemTime';
 
 /** Shorter than the 5 s between two reconnection attempts. */
 const CONNECT_TIMEOUT_MS = 4500;

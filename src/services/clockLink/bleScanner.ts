@@ -1,10 +1,11 @@
 import { Platform } from 'react-native';
 import { BleErrorCode, ScanMode, type BleManager } from 'react-native-ble-plx';
 
-import type { ClockLink, ScanOutcome } from './clockLink';
-import { SERVICE_UUID } from './uuids';
 import type { Unsubscribe } from '../emitter';
 import type { SystemTime } from '../systemTime';
+
+import type { ClockLink, ScanOutcome } from './clockLink';
+import { SERVICE_UUID } from './uuids';
 
 const SCAN_DURATION_MS = 10_000;
 

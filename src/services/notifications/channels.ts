@@ -1,7 +1,8 @@
 import { AndroidImportance, type NotificationChannelInput } from 'expo-notifications';
 
-import type { NotificationSignal } from './notifications';
 import type { BoundaryCue } from '../../domain/run/cues';
+
+import type { NotificationSignal } from './notifications';
 
 /** Android never changes the sound or vibration of a channel. Raise this when either changes. */
 const CHANNEL_VERSION = 1;

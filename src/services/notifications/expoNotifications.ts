@@ -1,6 +1,10 @@
 import * as ExpoNotifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { MS_PER_SEC } from '../../domain/duration';
+import type { BoundaryCue } from '../../domain/run/cues';
+import { createSerialQueue } from '../serialQueue';
+
 import { createChannel, getChannelId, SOUNDS, VIBRATION_PATTERN } from './channels';
 import type {
   LocalNotification,
@@ -8,9 +12,6 @@ import type {
   Notifications,
   NotificationSignal,
 } from './notifications';
-import { MS_PER_SEC } from '../../domain/duration';
-import type { BoundaryCue } from '../../domain/run/cues';
-import { createSerialQueue } from '../serialQueue';
 
 const { PermissionStatus, SchedulableTriggerInputTypes } = ExpoNotifications;
 

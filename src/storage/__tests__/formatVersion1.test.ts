@@ -1,9 +1,10 @@
-import exportFile from './fixtures/exportVersion1.json';
-import storedValues from './fixtures/storageVersion1.json';
 import { createFakeKeyValueStore } from '../../../dev/fakes/fakeKeyValueStore';
 import { createLibraryFixture } from '../../../test-support/createLibraryFixture';
 import { describeSegments, getItemSegments, type Library } from '../../domain/library/libraryItem';
 import { describeSegment } from '../../domain/workout/describeSegment';
+
+import exportFile from './fixtures/exportVersion1.json';
+import storedValues from './fixtures/storageVersion1.json';
 
 // The fixtures are what version 1 wrote to users' phones and files. Never edit them.
 

@@ -1,7 +1,8 @@
-import exportFile from './fixtures/exportVersion1.json';
 import { createWorkout, generateLibrary } from '../../../dev/sampleLibrary';
 import { createRounds } from '../../../test-support/segments';
 import { parseLibraryFile, serializeLibraryFile } from '../libraryFile';
+
+import exportFile from './fixtures/exportVersion1.json';
 
 const text = JSON.stringify(exportFile);
 const indentedText = JSON.stringify(exportFile, null, '\t');

@@ -1,5 +1,6 @@
 import { createFakePhone, startProcess } from '../../../test-support/fakePhone';
 import { loadStores, type Stores } from '../../stores/stores';
+
 import storedValues from './fixtures/stateVersion1.json';
 
 // The fixture is what version 1 wrote during a judo match. Never edit it.
