@@ -8,7 +8,7 @@ export function findChromium(): string {
   if (configuredPath) return configuredPath;
 
   for (const commandName of COMMAND_NAMES) {
-    const executablePath = which.sync(commandName, { nothrow: true });
+    const executablePath = which.sync<{ nothrow: true }>(commandName, { nothrow: true });
     if (executablePath) return executablePath;
   }
   throw new Error(

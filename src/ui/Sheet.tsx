@@ -69,7 +69,7 @@ export function Sheet({
   useAndroidBackButton(dismiss);
 
   const topInset = insets.top + spacing.sm;
-  const bottomPadding = { paddingBottom: Math.max(insets.bottom, spacing.md) };
+  const bottomInset = Math.max(insets.bottom, spacing.md);
   const sideMargin = Math.max(insets.left, insets.right, (width - sizes.maxContentWidth) / 2);
   const slots = {
     dismiss,
@@ -77,9 +77,10 @@ export function Sheet({
     footer: (
       <View
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-        style={[styles.footer, bottomPadding]}
+        style={styles.footer}
       >
         {footer}
+        <View style={{ height: bottomInset }} />
       </View>
     ),
   };
@@ -107,11 +108,8 @@ export function Sheet({
       >
         {list ?? (
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View
-              style={[styles.content, footer ? { paddingBottom: footerHeight } : bottomPadding]}
-            >
-              {children}
-            </View>
+            <View style={styles.content}>{children}</View>
+            <View style={{ height: footer ? footerHeight : bottomInset }} />
           </BottomSheetScrollView>
         )}
       </BottomSheet>
@@ -152,7 +150,6 @@ const styles = StyleSheet.create({
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   footer: {
-    gap: spacing.sm,
     marginHorizontal: 1,
     paddingTop: spacing.md,
     paddingHorizontal: spacing.lg - 1,

@@ -18,7 +18,7 @@ export function Snackbar({ text, icon, action }: SnackbarProps): ReactElement {
   useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
 
   return (
-    <View style={styles.snackbar}>
+    <View style={[styles.snackbar, action && styles.wideSnackbar]}>
       {icon && <Icon {...icon} />}
       <Text variant="label" style={styles.text}>
         {text}
@@ -34,8 +34,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignSelf: 'center',
     gap: spacing.md,
-    width: '100%',
-    maxWidth: 480,
+    maxWidth: '100%',
     minHeight: sizes.button,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.card,
@@ -44,6 +43,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.secondaryButton,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.45)',
   },
-  text: { flex: 1, paddingVertical: spacing.sm },
+  wideSnackbar: { width: '100%', maxWidth: 480 },
+  text: { flexGrow: 1, paddingVertical: spacing.sm },
   action: { marginRight: -spacing.lg, paddingHorizontal: spacing.xl },
 });
