@@ -6,6 +6,7 @@ import { systemTime } from '../src/services/systemTime';
 
 import { ignoreBlockedAudio } from './browserAudio';
 import { browserFileExchange } from './browserFileExchange';
+import { preventHiddenOverflowScroll } from './browserScroll';
 import { defineCurrentlyFocusedInput } from './browserTextInput';
 import { reportAppSizeAsViewport } from './browserWindow';
 import { createFakeClockLink } from './fakeClock/fakeClockLink';
@@ -16,6 +17,7 @@ import { SidePanelLayout } from './panel/SidePanelLayout';
 export function createBrowserRoot(): ComponentType {
   defineCurrentlyFocusedInput();
   ignoreBlockedAudio();
+  preventHiddenOverflowScroll();
   reportAppSizeAsViewport();
 
   const clockLink = createFakeClockLink(systemTime);

@@ -4,11 +4,11 @@ const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns the path of the system's Chromium. `CHROMIUM_PATH` takes precedence over `PATH`. */
 export function findChromium(): string {
-  const configuredPath = process.env.CHROMIUM_PATH;
+  const configuredPath = process.env.CHROMIUM_PATH as string | undefined;
   if (configuredPath) return configuredPath;
 
   for (const commandName of COMMAND_NAMES) {
-    const executablePath = which.sync<{ nothrow: true }>(commandName, { nothrow: true });
+    const executablePath = which.sync(commandName, { nothrow: true });
     if (executablePath) return executablePath;
   }
   throw new Error(

@@ -1,5 +1,8 @@
 export const MAX_NAME_LENGTH = 40;
 
+/** White space and the zero-width characters that pasted text can contain. */
+const BLANK_TEXT = /^[\s\u200B-\u200F\u2060]*$/;
+
 /** Counts code points, so a character outside the Basic Multilingual Plane counts once. */
 function getNameLength(name: string): number {
   return Array.from(name).length;
@@ -15,5 +18,5 @@ export function getLabelError(label: string): string | null {
 
 /** Returns the message for a required name that is empty or too long after trimming, or null. */
 export function getNameError(name: string): string | null {
-  return name.trim() === '' ? 'Enter a name.' : getLabelError(name);
+  return BLANK_TEXT.test(name) ? 'Enter a name.' : getLabelError(name);
 }

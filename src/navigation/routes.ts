@@ -1,12 +1,13 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { ListName } from '../domain/library/libraryItem';
 import type { Segment, TimerMode } from '../domain/workout/segment';
 
 export type TabRoutes = {
   Home: undefined;
   /** `list` selects Workouts or Exercises. */
-  Library: { list: 'workouts' | 'exercises' } | undefined;
+  Library: { list: ListName } | undefined;
   Device: undefined;
   Settings: undefined;
 };

@@ -20,7 +20,7 @@ export function TemplatePreviewScreen({
         <TemplateDetails template={template} />
       </ScreenScroll>
       <ScreenFooter>
-        <TotalSummary segments={template.segments} />
+        <TotalSummary isInFooter segments={template.segments} />
         <AddTemplateButton template={template} />
       </ScreenFooter>
     </Screen>

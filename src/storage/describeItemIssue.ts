@@ -39,7 +39,8 @@ function describeViolation(field: string, issue: v.BaseIssue<unknown>): string {
   if (issue.kind === 'schema') return 'is not valid';
   const range = RANGES[field];
   if (!range) return TEXT_RULES[field] ?? 'is not valid';
-  return `must be from ${formatValue(range.min, range)} to ${formatValue(range.max, range)}`;
+  const limits = `${formatValue(range.min, range)} to ${formatValue(range.max, range)}`;
+  return `must be ${range.canBeOff ? 'off or ' : ''}from ${limits}`;
 }
 
 /** Turns a schema issue of a workout or an exercise into a sentence for the user. */

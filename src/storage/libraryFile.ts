@@ -96,7 +96,8 @@ export function parseLibraryFile(text: string): Result<Library> {
   if (json === '') return createFailure(MESSAGES.emptyFile);
 
   const result = v.safeParse(v.pipe(v.string(), v.parseJson()), json);
-  const hasFormatName = json.includes(FILE_FORMAT);
+  // UTF-16 that is read as UTF-8 has a NUL beside each ASCII character.
+  const hasFormatName = json.replaceAll('\0', '').includes(FILE_FORMAT);
   if (hasFormatName && json.includes(REPLACEMENT_CHARACTER))
     return createFailure(MESSAGES.encoding);
   if (result.success) return parseContents(result.output);

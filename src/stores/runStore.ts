@@ -50,6 +50,9 @@ interface RunStoreDependencies {
   messageStore: MessageStore;
 }
 
+/** Skips that follow one another this closely share one Undo, which returns to before the first. */
+const SKIP_SEQUENCE_MS = 500;
+
 type Transition = (run: RunState, nowMs: number) => RunState;
 
 export function createRunStore(
@@ -58,6 +61,7 @@ export function createRunStore(
 ): RunStore {
   /** The run as it would be without the last undoable control. Later controls apply to it too. */
   let undoRun: RunState | null = null;
+  let lastSkipAt = -Infinity;
 
   return createStore<RunStoreState>((set, get) => {
     function applyTransition(cause: RunChangeCause, transition: Transition, nowMs: number): void {
@@ -84,7 +88,9 @@ export function createRunStore(
       const runBefore = get().run;
       applyTransition(cause, transition, nowMs);
       if (get().run === runBefore) return;
-      undoRun = runBefore;
+      const continuesSkips = cause === 'skip' && nowMs - lastSkipAt < SKIP_SEQUENCE_MS;
+      if (!continuesSkips || !undoRun) undoRun = runBefore;
+      lastSkipAt = cause === 'skip' ? nowMs : -Infinity;
       messageStore.getState().offerUndo(text, undoControl);
     }
 

@@ -33,11 +33,12 @@ export async function loadSettingsStore(
       settings: storedSettings,
       modeValues: storedModeValues,
       updateSettings(changes) {
-        const settings = { ...get().settings, ...changes };
+        const previous = get().settings;
+        const settings = { ...previous, ...changes };
         set({ settings });
         storage.write(STORAGE_KEYS.settings, settings);
-        if (changes.defaultPrepSec !== undefined) {
-          saveModeValues(applyPrepToModes(get().modeValues, changes.defaultPrepSec));
+        if (settings.defaultPrepSec !== previous.defaultPrepSec) {
+          saveModeValues(applyPrepToModes(get().modeValues, settings.defaultPrepSec));
         }
       },
       setModeValues: (segment) => saveModeValues({ ...get().modeValues, [segment.mode]: segment }),

@@ -59,4 +59,4 @@ export const typography = {
   displayLarge: { fontFamily: fontFamilies.display, fontSize: 40 },
 } as const;
 
-export const motion = { shortMs: 180 } as const;
+export const motion = { shortMs: 180, doubleTapMs: 350 } as const;

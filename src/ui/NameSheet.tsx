@@ -10,7 +10,6 @@ interface NameSheetProps {
   title: string;
   initialName?: string;
   placeholder?: string;
-  submitLabel?: string;
   /** Receives the trimmed name. Returns the error to show, or null to close the sheet. */
   onSubmit: (name: string) => string | null;
 }
@@ -19,7 +18,6 @@ export function NameSheet({
   title,
   initialName = '',
   placeholder,
-  submitLabel = 'Save',
   onSubmit,
 }: NameSheetProps): ReactElement {
   const close = useCloseOverlay();
@@ -36,7 +34,7 @@ export function NameSheet({
   return (
     <Sheet
       title={title}
-      footer={<Button label={submitLabel} onPress={submitName} />}
+      footer={<Button label="Save" onPress={submitName} />}
       onDismissAttempt={name === initialName ? undefined : () => confirmDiscard(close)}
     >
       <TextField

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../theme/tokens';
 
 import { commonStyles } from './commonStyles';
+import { TouchGuard } from './TouchGuard';
 
 interface ContainerProps {
   children: ReactNode;
@@ -16,6 +17,7 @@ export function Screen({ children }: ContainerProps): ReactElement {
   return (
     <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       {children}
+      <TouchGuard />
     </View>
   );
 }
@@ -29,7 +31,12 @@ export function FullScreen({ children }: ContainerProps): ReactElement {
     paddingLeft: Math.max(left, spacing.sm),
     paddingRight: Math.max(right, spacing.sm),
   };
-  return <View style={[styles.screen, padding]}>{children}</View>;
+  return (
+    <View style={[styles.screen, padding]}>
+      {children}
+      <TouchGuard />
+    </View>
+  );
 }
 
 export function ScreenScroll({ children }: ContainerProps): ReactElement {

@@ -16,6 +16,7 @@ import {
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 import { commonStyles } from './commonStyles';
+import { TouchGuard } from './TouchGuard';
 
 type ShowOverlay = (content: ReactElement) => void;
 
@@ -55,6 +56,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
           <CloseOverlayContext value={close}>{content}</CloseOverlayContext>
         </View>
       ))}
+      <TouchGuard key={`guard-${overlays.at(-1)?.id}`} />
     </ShowOverlayContext>
   );
 }

@@ -1,7 +1,7 @@
 import { Dialog } from './Dialog';
 import { useShowOverlay } from './overlays';
 
-/** Returns a function that asks before `onDiscard` throws unsaved input away. */
+/** Returns a function that asks before it calls `onDiscard`, which discards unsaved input. */
 export function useConfirmDiscard(): (onDiscard: () => void) => void {
   const showOverlay = useShowOverlay();
   return (onDiscard) =>

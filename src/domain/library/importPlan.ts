@@ -1,5 +1,3 @@
-import { formatCount } from '../formatCount';
-
 import { appendCopyNumber, createNameAllocator, getNameKey } from './itemNames';
 import {
   getItemSegments,
@@ -84,38 +82,8 @@ export function planImport(saved: Library, incoming: Library): ImportPlan {
   return { workouts, exercises, additionCount: countAdditions([...workouts, ...exercises]) };
 }
 
-function countAdditions(entries: ImportEntry[]): number {
+export function countAdditions(entries: ImportEntry[]): number {
   return entries.filter(({ action }) => action !== 'skip').length;
-}
-
-/** Names what `plan` adds, such as "2 workouts and 1 exercise". Empty when it adds nothing. */
-export function describeAdditions(plan: ImportPlan): string {
-  const counts = {
-    workout: countAdditions(plan.workouts),
-    exercise: countAdditions(plan.exercises),
-  };
-  return Object.entries(counts)
-    .filter(([, count]) => count > 0)
-    .map(([noun, count]) => formatCount(count, noun))
-    .join(' and ');
-}
-
-/** Says what `plan` adds, renames and skips, in sentences for the user. */
-export function describeImport(plan: ImportPlan): string {
-  const renameCount = filterEntries(plan, 'rename').length;
-  const skipCount = filterEntries(plan, 'skip').length;
-  const renames = renameCount > 0 ? `, ${renameCount} under a new name` : '';
-  const skips = skipCount > 0 ? ` Skips ${skipCount} that you already have.` : '';
-  return `Adds ${describeAdditions(plan)}${renames}.${skips} Nothing is overwritten.`;
-}
-
-/** Lists the renamed entries first and the skipped ones last, so a long list buries no rename. */
-export function listImportEntries(plan: ImportPlan): ImportEntry[] {
-  return (['rename', 'add', 'skip'] as const).flatMap((action) => filterEntries(plan, action));
-}
-
-function filterEntries(plan: ImportPlan, action: ImportEntry['action']): ImportEntry[] {
-  return [...plan.workouts, ...plan.exercises].filter((entry) => entry.action === action);
 }
 
 /** Creates the items that `entries` add. Each gets a new ID, so none can replace a stored record. */

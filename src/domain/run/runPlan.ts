@@ -8,6 +8,7 @@ export interface RunDefinition {
   name: string;
   /** A `match` run is the Scoreboard's own timer. */
   kind: 'training' | 'match';
+  /** The saved workout that it runs. A saved exercise runs as a workout, under its own ID. */
   workoutId: string | null;
   segments: readonly Segment[];
   /** Overrides the `warnSec` setting, for a sport whose rules fix the warning. */

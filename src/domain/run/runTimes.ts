@@ -15,8 +15,9 @@ export function getMaxDisplaySec(run: RunState): number {
   return toCountUpSec(getPhaseDurationMs(run) ?? run.phaseElapsedMs);
 }
 
-/** Rounds both parts separately, so the total changes on the same tick as the digits. */
+/** Until the end, rounds both parts separately, so that the total changes on the same tick as the digits. */
 export function getElapsedSec(run: RunState): number {
+  if (run.status === 'finished') return toCountUpSec(run.priorElapsedMs + run.phaseElapsedMs);
   return toCountUpSec(run.priorElapsedMs) + toCountUpSec(run.phaseElapsedMs);
 }
 

@@ -58,5 +58,11 @@ export function getFieldValue(segment: Segment, field: SegmentField): number {
 }
 
 export function setFieldValue(segment: Segment, field: SegmentField, value: number): Segment {
-  return { ...segment, [field]: field === 'capSec' && value === 0 ? null : value };
+  if (field === 'capSec') return { ...segment, capSec: value === 0 ? null : value };
+  // Set rest replaces the rest between two sets, so left off it would join their rounds.
+  const startsSets =
+    field === 'setCount' && segment.setCount === 1 && segment.interSetRestSec === 0;
+  const interSetRestSec =
+    startsSets && value > 1 ? (segment.restSec ?? 0) : segment.interSetRestSec;
+  return { ...segment, interSetRestSec, [field]: value };
 }

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
 import { commonStyles } from '../../ui/commonStyles';
 import { ScreenFooter } from '../../ui/Screen';
+import { useShowWorkouts } from '../library/useShowWorkouts';
 import { useRunLauncher } from '../run/useRunLauncher';
 import { TotalSummary } from '../timeline/TotalSummary';
 
@@ -21,6 +21,7 @@ interface DraftFooterProps {
 /** The live total, Save and Run. The total gives its height to the name while it is typed. */
 export function DraftFooter({ draftStore, onSaveRefused }: DraftFooterProps): ReactElement {
   const navigation = useNavigation();
+  const showWorkouts = useShowWorkouts();
   const launchRun = useRunLauncher();
   const isKeyboardVisible = useIsKeyboardVisible();
   const segments = useStore(draftStore, (state) => state.segments);
@@ -33,10 +34,6 @@ export function DraftFooter({ draftStore, onSaveRefused }: DraftFooterProps): Re
     else onSaveRefused();
   }
 
-  function openLibrary(): void {
-    navigation.navigate('Tabs', { screen: 'Library', params: { list: 'workouts' } }, { pop: true });
-  }
-
   function runDraft(): void {
     const { id, name } = draftStore.getState();
     launchRun({ workoutId: id, name: name.trim(), segments }, { startsAtOnce: true });
@@ -44,16 +41,12 @@ export function DraftFooter({ draftStore, onSaveRefused }: DraftFooterProps): Re
 
   return (
     <ScreenFooter>
-      {!isKeyboardVisible && (
-        <View style={styles.total}>
-          <TotalSummary segments={segments} />
-        </View>
-      )}
+      {!isKeyboardVisible && <TotalSummary isInFooter segments={segments} />}
       <View style={commonStyles.buttonRow}>
         <Button
           label="Save"
           variant="secondary"
-          onPress={() => saveDraft(openLibrary)}
+          onPress={() => saveDraft(showWorkouts)}
           style={commonStyles.fill}
         />
         <Button
@@ -66,7 +59,3 @@ export function DraftFooter({ draftStore, onSaveRefused }: DraftFooterProps): Re
     </ScreenFooter>
   );
 }
-
-const styles = StyleSheet.create({
-  total: { marginTop: -spacing.xs, marginBottom: spacing.xs },
-});

@@ -45,7 +45,14 @@ export function ModeTile({ name, detail, icon, isFeatured, onPress }: ModeTilePr
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: '40%', gap: spacing.sm, padding: 14 },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    gap: spacing.sm,
+    paddingVertical: 14,
+    paddingLeft: 14,
+    paddingRight: spacing.xs,
+  },
   fullWidthTile: { flexBasis: '100%' },
   featuredTile: {
     flexBasis: '100%',
@@ -53,6 +60,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingVertical: spacing.lg,
+    paddingRight: spacing.lg,
     backgroundColor: colors.accentFill,
     borderColor: colors.accentBorder,
   },

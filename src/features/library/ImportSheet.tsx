@@ -6,9 +6,8 @@ import {
   describeAdditions,
   describeImport,
   listImportEntries,
-  type ImportEntry,
-  type ImportPlan,
-} from '../../domain/library/importPlan';
+} from '../../domain/library/describeImport';
+import type { ImportEntry, ImportPlan } from '../../domain/library/importPlan';
 import type { Library, ListName } from '../../domain/library/libraryItem';
 import { colors, spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import {
   describeSegments,
   getItemSegments,
-  isWorkout,
   type LibraryItem,
 } from '../../domain/library/libraryItem';
 import { colors, sizes, spacing } from '../../theme/tokens';
@@ -14,8 +13,8 @@ import { MenuSheet } from '../../ui/MenuSheet';
 import { useShowOverlay } from '../../ui/overlays';
 import { Touchable } from '../../ui/Touchable';
 import { useStores } from '../app/appContext';
-import { MODE_ICONS } from '../setup/modeIcons';
 
+import { getItemIcon } from './getItemIcon';
 import { ItemSummary } from './ItemSummary';
 import { SwipeableRow, type SwipeableRef } from './SwipeableRow';
 import { useItemActions } from './useItemActions';
@@ -53,7 +52,7 @@ export const LibraryRow = memo(function LibraryRow({
             <ItemSummary
               name={item.name}
               segments={segments}
-              icon={isWorkout(item) ? 'layers' : MODE_ICONS[item.segment.mode]}
+              icon={getItemIcon(item)}
               trailing={<View style={styles.starSpace} />}
             />
           </Touchable>

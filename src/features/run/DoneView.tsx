@@ -12,6 +12,7 @@ import { commonStyles } from '../../ui/commonStyles';
 import { FittedText } from '../../ui/FittedText';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
+import { TouchGuard } from '../../ui/TouchGuard';
 import { useWindowLayout } from '../../ui/useWindowLayout';
 import { useStores } from '../app/appContext';
 import { FullScreenHeader } from '../app/FullScreenHeader';
@@ -19,6 +20,9 @@ import { UndoSnackbar } from '../app/UndoSnackbar';
 
 import { RunDigits } from './RunDigits';
 import { useRun } from './useRun';
+
+/** The buttons replace the run's controls, so a tap meant for those can arrive this much later. */
+const LATE_TAP_MS = 1000;
 
 export function DoneView(): ReactElement {
   const navigation = useNavigation();
@@ -56,6 +60,7 @@ export function DoneView(): ReactElement {
           onPress={() => navigation.goBack()}
           style={styles.action}
         />
+        <TouchGuard durationMs={LATE_TAP_MS} />
       </View>
     </View>
   );
@@ -112,11 +117,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.panel,
     backgroundColor: colors.blue,
   },
-  large: { flex: 1, alignSelf: 'stretch', maxHeight: 150 },
-  smallWord: { maxHeight: 44 },
+  large: { flex: 1, alignSelf: 'stretch', maxHeight: '42%' },
+  smallWord: { maxHeight: '14%' },
   snackbar: { left: spacing.sm, right: spacing.sm, bottom: spacing.sm },
   summary: { gap: spacing.sm },
-  sideSummary: { width: 300, justifyContent: 'center' },
+  sideSummary: { width: 292, justifyContent: 'center' },
   statistic: { flexGrow: 1, flexShrink: 1, padding: spacing.md },
   action: { borderRadius: radii.sheet },
 });

@@ -15,7 +15,7 @@ import { ClockChip } from '../device/ClockChip';
 import { PanelCaption } from './PanelCaption';
 import { PhaseProgress } from './PhaseProgress';
 import type { RunLockProps } from './runLock';
-import { SegmentLine } from './RunOverview';
+import { SegmentLine } from './SegmentLine';
 import { RunPanel } from './RunPanel';
 import { RunTotal } from './RunTotal';
 import { SegmentListSheet } from './SegmentListSheet';

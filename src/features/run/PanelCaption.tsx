@@ -11,20 +11,20 @@ import { useRun } from './useRun';
 
 /** What athletes do now and next, or that the run is paused. */
 export function PanelCaption({ color }: { color: string }): ReactElement {
-  const { isLandscape, isSmall } = useWindowLayout();
+  const { isLandscape, isSmall, isTablet } = useWindowLayout();
   const { isPaused, activity, followingStation } = useRun((run) => ({
     isPaused: run.status === 'paused',
     activity: getActivityText(run),
     followingStation: getFollowingStationName(run),
   }));
-  const variant = isSmall ? 'displaySmall' : 'displayMedium';
+  const phoneVariant = isSmall ? 'displaySmall' : 'displayMedium';
 
   return (
     <View style={styles.caption}>
       <View style={styles.line}>
         {isPaused && <Icon name="pause" />}
         <Text
-          variant={variant}
+          variant={isTablet ? 'displayLarge' : phoneVariant}
           color={isPaused ? colors.text : color}
           numberOfLines={isLandscape || isSmall ? 1 : 2}
         >

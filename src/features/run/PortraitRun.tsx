@@ -12,7 +12,7 @@ import { UndoSnackbar } from '../app/UndoSnackbar';
 import { PanelCaption } from './PanelCaption';
 import { PhaseProgress } from './PhaseProgress';
 import type { RunLockProps } from './runLock';
-import { TimelineButton } from './RunOverview';
+import { TimelineButton } from './TimelineButton';
 import { RunPanel } from './RunPanel';
 import { RunTotal } from './RunTotal';
 import { UnlockButton } from './UnlockButton';

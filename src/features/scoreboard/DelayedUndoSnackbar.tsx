@@ -1,9 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
+import { motion } from '../../theme/tokens';
 import { useMessageStore } from '../app/appContext';
 import { UndoSnackbar } from '../app/UndoSnackbar';
-
-const DOUBLE_TAP_MS = 400;
 
 /** Its Undo appears where New match was, so it waits until a double tap can no longer land on it. */
 export function DelayedUndoSnackbar(): ReactElement | null {
@@ -12,7 +11,7 @@ export function DelayedUndoSnackbar(): ReactElement | null {
 
   useEffect(() => {
     if (!offer) return;
-    const timeoutId = setTimeout(() => setShownOffer(offer), DOUBLE_TAP_MS);
+    const timeoutId = setTimeout(() => setShownOffer(offer), motion.doubleTapMs);
     return () => clearTimeout(timeoutId);
   }, [offer]);
 

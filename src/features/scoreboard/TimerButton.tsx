@@ -5,7 +5,7 @@ import { radii, sizes, spacing } from '../../theme/tokens';
 import { Button, type ButtonProps } from '../../ui/Button';
 import { useWindowLayout } from '../../ui/useWindowLayout';
 import { useStores } from '../app/appContext';
-import { useConfirmReplaceRun } from '../run/useRunLauncher';
+import { useConfirmReplaceRun } from '../run/useConfirmReplaceRun';
 
 import { useMatchTimer } from './useMatchTimer';
 import { useTimeSheets } from './useTimeSheets';

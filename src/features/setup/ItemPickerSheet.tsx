@@ -8,15 +8,14 @@ import { describeSegments, isWorkout, type LibraryItem } from '../../domain/libr
 import { describeSegment } from '../../domain/workout/describeSegment';
 import { colors, spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
-import { Icon, type IconName } from '../../ui/Icon';
+import { Icon } from '../../ui/Icon';
 import { IconBadge } from '../../ui/IconBadge';
 import { useCloseOverlay } from '../../ui/overlays';
 import { PressableRow } from '../../ui/Row';
 import { SearchField } from '../../ui/SearchField';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-
-import { MODE_ICONS } from './modeIcons';
+import { getItemIcon } from '../library/getItemIcon';
 
 interface ItemPickerSheetProps<Item> {
   title: string;
@@ -38,12 +37,11 @@ export function ItemPickerSheet<Item extends LibraryItem>({
   const [query, setQuery] = useState('');
 
   function renderItem({ item }: ListRenderItemInfo<Item>): ReactElement {
-    const { icon, detail } = getItemSummary(item);
     return (
       <PressableRow
         title={item.name}
-        detail={detail}
-        leading={<IconBadge icon={icon} />}
+        detail={isWorkout(item) ? describeSegments(item.segments) : describeSegment(item.segment)}
+        leading={<IconBadge icon={getItemIcon(item)} />}
         trailing={<Icon name="add" color={colors.accent} />}
         onPress={() => {
           close();
@@ -89,12 +87,6 @@ export function ItemPickerSheet<Item extends LibraryItem>({
       }
     />
   );
-}
-
-function getItemSummary(item: LibraryItem): { icon: IconName; detail: string } {
-  return isWorkout(item)
-    ? { icon: 'layers', detail: describeSegments(item.segments) }
-    : { icon: MODE_ICONS[item.segment.mode], detail: describeSegment(item.segment) };
 }
 
 const styles = StyleSheet.create({

@@ -14,6 +14,7 @@ import { NameSheet } from '../../ui/NameSheet';
 import { useShowOverlay } from '../../ui/overlays';
 import { PressableRow } from '../../ui/Row';
 import { Section } from '../../ui/Section';
+import { TouchGuard } from '../../ui/TouchGuard';
 import { Text } from '../../ui/Text';
 
 interface StationListProps {
@@ -64,30 +65,33 @@ export function StationList({ segment, onChange }: StationListProps): ReactEleme
   return (
     <Section title="Stations">
       {stationCount > 0 && (
-        <RowGroup>
-          {stationNames.map((name, stationIndex) => (
-            <View key={stationIndex} style={styles.station}>
-              <PressableRow
-                title={name}
-                aria-label={`Rename ${name}`}
-                leading={
-                  <Text variant="displaySmall" color={colors.accent}>
-                    {stationIndex + 1}
-                  </Text>
-                }
-                trailing={null}
-                onPress={() => editStation(stationIndex)}
-                style={commonStyles.fill}
-              />
-              <IconButton
-                icon="remove-circle-outline"
-                label={`Remove ${name}`}
-                color={colors.secondaryText}
-                onPress={() => removeStation(stationIndex)}
-              />
-            </View>
-          ))}
-        </RowGroup>
+        <View>
+          <RowGroup>
+            {stationNames.map((name, stationIndex) => (
+              <View key={stationIndex} style={styles.station}>
+                <PressableRow
+                  title={name}
+                  aria-label={`Rename ${name}`}
+                  leading={
+                    <Text variant="displaySmall" color={colors.accent}>
+                      {stationIndex + 1}
+                    </Text>
+                  }
+                  trailing={null}
+                  onPress={() => editStation(stationIndex)}
+                  style={commonStyles.fill}
+                />
+                <IconButton
+                  icon="remove-circle-outline"
+                  label={`Remove ${name}`}
+                  color={colors.secondaryText}
+                  onPress={() => removeStation(stationIndex)}
+                />
+              </View>
+            ))}
+          </RowGroup>
+          <TouchGuard key={stationCount} />
+        </View>
       )}
       <Button
         label="Add station"

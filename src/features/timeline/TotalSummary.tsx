@@ -9,11 +9,17 @@ import { Text } from '../../ui/Text';
 
 import { Timeline } from './Timeline';
 
+interface TotalSummaryProps {
+  segments: readonly Segment[];
+  /** Spaces it for a `ScreenFooter`, above the buttons. */
+  isInFooter?: boolean;
+}
+
 /** The live total above the timeline. */
-export function TotalSummary({ segments }: { segments: readonly Segment[] }): ReactElement {
+export function TotalSummary({ segments, isInFooter }: TotalSummaryProps): ReactElement {
   const total = useMemo(() => formatTotalDuration(getTotalDuration(segments)), [segments]);
   return (
-    <View style={styles.summary}>
+    <View style={[styles.summary, isInFooter && styles.footerSummary]}>
       <View accessible style={commonStyles.spacedRow}>
         <Text variant="overline" color={colors.secondaryText}>
           Total
@@ -29,4 +35,5 @@ export function TotalSummary({ segments }: { segments: readonly Segment[] }): Re
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.sm },
+  footerSummary: { marginTop: -spacing.xs, marginBottom: spacing.xs },
 });

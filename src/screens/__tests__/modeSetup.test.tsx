@@ -184,6 +184,35 @@ describe('sets and stations', () => {
     expect([readText('run-set'), readRun()]).toEqual(['2/3', 'WORK 1/5 1:00']);
   });
 
+  it('names the first station during prep', async () => {
+    await setUpCircuit();
+    await setFields({ prep: '10' });
+
+    await tap('Start');
+
+    expect(screen.getByText('Up next: Squats')).toBeOnTheScreen();
+  });
+
+  it('rests between sets as between rounds until set rest is changed', async () => {
+    await launchApp();
+    await tap('Tabata');
+    await tap('Sets and stations');
+
+    await tap('Increase sets');
+
+    expect(readText('field-set-rest')).toBe('0:10');
+  });
+
+  it('rejects a station name of zero-width characters', async () => {
+    await launchApp();
+    await tap('Tabata');
+    await tap('Sets and stations');
+
+    await addStation('\u200B');
+
+    expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
+  });
+
   it('shows no set on Run when sets are not in use', async () => {
     await launchApp();
 

@@ -93,6 +93,18 @@ describe('reset and skip', () => {
     expect(readRun()).toBe('WORK 1/1 7:00');
   });
 
+  it('undoes both skips of a double tap', async () => {
+    const phone = await startClass();
+    await advanceTime(phone, 200_000);
+    await tap('Skip segment');
+    await advanceTime(phone, 150);
+    await tap('Skip segment');
+
+    await tap('Undo');
+
+    expect([readText('run-segment'), readText('run-time')]).toEqual(['1/3', '4:40']);
+  });
+
   it('keeps a pause that followed the undone skip', async () => {
     const phone = await startClass();
     await tap('Skip segment');

@@ -7,6 +7,7 @@ import {
   launchApp,
   readText,
   relaunchApp,
+  setFields,
   startMode,
   tap,
 } from '../../../test-support/app';
@@ -99,6 +100,21 @@ it("applies the default prep to every mode's next setup", async () => {
   await enterDigits('15');
   await tap('Home', 'tab');
   await tap('Tabata');
+
+  expect(readText('field-prep')).toBe('0:15');
+});
+
+it("keeps a mode's own prep when the default prep is confirmed unchanged", async () => {
+  await launchApp();
+  await tap('Randori');
+  await setFields({ prep: '15' });
+  await tap('Back');
+  await tap('Settings', 'tab');
+
+  await tap('Default prep countdown');
+  await enterDigits('');
+  await tap('Home', 'tab');
+  await tap('Randori');
 
   expect(readText('field-prep')).toBe('0:15');
 });

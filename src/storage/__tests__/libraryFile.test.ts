@@ -31,6 +31,11 @@ describe('a refused file', () => {
     ['truncated', text.slice(0, 300), 'This file is damaged or incomplete.'],
     ['truncated in its first line', text.slice(0, 12), 'This file is damaged or incomplete.'],
     ['without a version', text.replace('"version":1,', ''), 'This file is damaged or incomplete.'],
+    [
+      'UTF-16',
+      Buffer.from(`\ufeff${text}`, 'utf16le').toString(),
+      'Some text in this file is damaged.',
+    ],
     ['not UTF-8', text.replace('é', '\ufffd'), 'Some text in this file is damaged.'],
     ['a spreadsheet', 'name,rounds\nJudo,5', "This isn't a Roundhouse file."],
     ["another app's JSON", '{"version":3,"workouts":[]}', "This isn't a Roundhouse file."],

@@ -3,7 +3,8 @@ import fc from 'fast-check';
 import { createSampleLibrary, createWorkout } from '../../../../dev/sampleLibrary';
 import { PROPERTY_OPTIONS } from '../../../../test-support/arbitraries';
 import { createCountdown } from '../../../../test-support/segments';
-import { createImportedItems, describeAdditions, planImport } from '../importPlan';
+import { describeAdditions } from '../describeImport';
+import { createImportedItems, planImport } from '../importPlan';
 import { getNameKey } from '../itemNames';
 import type { Library, Workout } from '../libraryItem';
 

@@ -108,6 +108,12 @@ describe('totals', () => {
     ).toBe(10);
   });
 
+  it('adds up the fractions of skipped phases at the end', () => {
+    const skipped = skipSegment(createRunAt(1900, createCountdown(60), createCountdown(60)));
+
+    expect(getElapsedSec(skipSegment(advanceRun(skipped, 3800)))).toBe(3);
+  });
+
   it('includes added time and a later open stopwatch in the remaining total', () => {
     const run = addTime(createRunAt(20_000, createCountdown(60), createStopwatch(null)), 10_000);
 

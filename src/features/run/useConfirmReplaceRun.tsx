@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import type { RunDefinition } from '../../domain/run/runPlan';
 import { isRunInProgress } from '../../domain/run/runState';
 import { Dialog } from '../../ui/Dialog';
 import { useShowOverlay } from '../../ui/overlays';
@@ -25,27 +23,5 @@ export function useConfirmReplaceRun(): (onReplace: () => void) => void {
       );
     },
     [runStore, showOverlay],
-  );
-}
-
-type TrainingRequest = Pick<RunDefinition, 'name' | 'workoutId' | 'segments'>;
-
-type LaunchRun = (request: TrainingRequest, options: { startsAtOnce: boolean }) => void;
-
-/** Returns a function that opens a training run and shows Run directly above the tabs. */
-export function useRunLauncher(): LaunchRun {
-  const navigation = useNavigation();
-  const { runStore } = useStores();
-  const confirmReplaceRun = useConfirmReplaceRun();
-
-  return useCallback(
-    (request, { startsAtOnce }) =>
-      confirmReplaceRun(() => {
-        runStore.getState().open({ ...request, kind: 'training', fixedWarnSec: null });
-        if (startsAtOnce) runStore.getState().start();
-        navigation.navigate('Tabs', undefined, { pop: true });
-        navigation.navigate('Run');
-      }),
-    [confirmReplaceRun, navigation, runStore],
   );
 }
