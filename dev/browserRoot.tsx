@@ -7,7 +7,7 @@ import { systemTime } from '../src/services/systemTime';
 import { ignoreBlockedAudio } from './browserAudio';
 import { browserFileExchange } from './browserFileExchange';
 import { preventHiddenOverflowScroll } from './browserScroll';
-import { defineCurrentlyFocusedInput } from './browserTextInput';
+import { defineMissingApis } from './browserMissingApis';
 import { reportAppSizeAsViewport } from './browserWindow';
 import { createFakeClockLink } from './fakeClock/fakeClockLink';
 import { createFakeNotifications } from './fakes/fakeNotifications';
@@ -15,7 +15,7 @@ import { SidePanelLayout } from './panel/SidePanelLayout';
 
 /** The app in a browser, with a stand-in for each capability that a browser lacks. */
 export function createBrowserRoot(): ComponentType {
-  defineCurrentlyFocusedInput();
+  defineMissingApis();
   ignoreBlockedAudio();
   preventHiddenOverflowScroll();
   reportAppSizeAsViewport();

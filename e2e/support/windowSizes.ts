@@ -2,9 +2,10 @@ import type { Page } from '@playwright/test';
 
 const NO_INSETS = { top: 0, bottom: 0, left: 0, right: 0 };
 
-/** The insets are those of an iPhone SE, an iPhone 14 and an iPad Air. */
+/** The insets are those of an iPhone SE, an Android phone with three buttons, an iPhone 14 and an iPad Air. */
 const PORTRAIT_SIZES = {
   small: { width: 320, height: 568, insets: { top: 20 } },
+  android: { width: 360, height: 740, insets: { top: 24, bottom: 48 } },
   tablet: { width: 820, height: 1180, insets: { top: 24, bottom: 20 } },
   phone: { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
 };

@@ -84,14 +84,19 @@ export function RootNavigator(): ReactElement {
     >
       <OverlayProvider>
         <Stack.Navigator
-          screenOptions={{ headerShown: false, orientation: isTablet ? 'all' : 'portrait_up' }}
+          screenOptions={{
+            headerShown: false,
+            orientation: isTablet ? 'default' : 'portrait_up',
+            // From iOS 26 a swipe anywhere goes back, which would turn a sliding tap into leaving.
+            fullScreenGestureEnabled: false,
+          }}
         >
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="ModeSetup" component={ModeSetupScreen} />
           <Stack.Screen name="Builder" component={BuilderScreen} />
           <Stack.Screen name="Templates" component={TemplatesScreen} />
           <Stack.Screen name="TemplatePreview" component={TemplatePreviewScreen} />
-          <Stack.Group screenOptions={{ orientation: 'all', animation: 'slide_from_bottom' }}>
+          <Stack.Group screenOptions={{ orientation: 'default', animation: 'slide_from_bottom' }}>
             <Stack.Screen name="Run" component={RunScreen} />
             <Stack.Screen name="Scoreboard" component={ScoreboardScreen} />
             <Stack.Screen name="TimeOfDay" component={TimeOfDayScreen} />

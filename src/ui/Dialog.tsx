@@ -8,6 +8,7 @@ import { Button } from './Button';
 import type { ButtonVariant } from './buttonVariants';
 import { commonStyles } from './commonStyles';
 import { useAndroidBackButton, useCloseOverlay } from './overlays';
+import { OverlayTitle } from './OverlayTitle';
 import { Text } from './Text';
 
 interface DialogProps {
@@ -32,11 +33,14 @@ export function Dialog({
   return (
     <Animated.View entering={FadeIn.duration(motion.shortMs)} style={styles.backdrop}>
       <Pressable aria-hidden focusable={false} onPress={close} style={StyleSheet.absoluteFill} />
-      <View role="dialog" onAccessibilityEscape={close} style={[commonStyles.card, styles.dialog]}>
+      <View
+        collapsable={false}
+        role="dialog"
+        onAccessibilityEscape={close}
+        style={[commonStyles.card, styles.dialog]}
+      >
         <ScrollView contentContainerStyle={styles.content}>
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
+          <OverlayTitle title={title} />
           <Text color={colors.secondaryText} style={styles.message}>
             {message}
           </Text>

@@ -5,6 +5,7 @@ import { useCloseOverlay } from './overlays';
 import { Sheet } from './Sheet';
 import { TextField } from './TextField';
 import { useConfirmDiscard } from './useConfirmDiscard';
+import { useWindowLayout } from './useWindowLayout';
 
 interface NameSheetProps {
   title: string;
@@ -22,6 +23,7 @@ export function NameSheet({
 }: NameSheetProps): ReactElement {
   const close = useCloseOverlay();
   const confirmDiscard = useConfirmDiscard();
+  const { isLandscape } = useWindowLayout();
   const [name, setName] = useState(initialName);
   const [error, setError] = useState<string | null>(null);
 
@@ -31,14 +33,18 @@ export function NameSheet({
     else close();
   }
 
+  // In landscape the keyboard leaves no height for a footer.
+  const saveButton = <Button label="Save" onPress={submitName} />;
+
   return (
     <Sheet
       title={title}
-      footer={<Button label="Save" onPress={submitName} />}
+      footer={!isLandscape && saveButton}
       onDismissAttempt={name === initialName ? undefined : () => confirmDiscard(close)}
     >
       <TextField
         isInSheet
+        trailing={isLandscape && saveButton}
         autoFocus
         selectTextOnFocus
         label="Name"

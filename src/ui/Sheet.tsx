@@ -14,7 +14,7 @@ import { colors, motion, radii, sizes, spacing } from '../theme/tokens';
 import { commonStyles } from './commonStyles';
 import { IconButton } from './IconButton';
 import { useAndroidBackButton, useCloseOverlay } from './overlays';
-import { Text } from './Text';
+import { OverlayTitle } from './OverlayTitle';
 
 interface SheetProps {
   title: string;
@@ -87,32 +87,36 @@ export function Sheet({
 
   return (
     <SlotContext value={slots}>
-      <BottomSheet
-        ref={sheetRef}
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel={title}
-        animationConfigs={ANIMATION_CONFIG}
-        enablePanDownToClose={!onDismissAttempt}
-        enableDynamicSizing={!list}
-        snapPoints={list ? LIST_SNAP_POINTS : undefined}
-        maxDynamicContentSize={height - topInset}
-        topInset={topInset}
-        keyboardBlurBehavior="restore"
-        style={{ marginHorizontal: sideMargin }}
-        backgroundComponent={SheetBackground}
-        backdropComponent={BackdropSlot}
-        handleComponent={HeaderSlot}
-        footerComponent={footer ? FooterSlot : undefined}
-        onClose={closeOverlay}
-      >
-        {list ?? (
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View style={styles.content}>{children}</View>
-            <View style={{ height: footer ? footerHeight : bottomInset }} />
-          </BottomSheetScrollView>
-        )}
-      </BottomSheet>
+      <View collapsable={false} onAccessibilityEscape={dismiss} style={commonStyles.fill}>
+        {/* The library reads the screen's height once, so a rotation needs a new instance. */}
+        <BottomSheet
+          key={width}
+          ref={sheetRef}
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={title}
+          animationConfigs={ANIMATION_CONFIG}
+          enablePanDownToClose={!onDismissAttempt}
+          enableDynamicSizing={!list}
+          snapPoints={list ? LIST_SNAP_POINTS : undefined}
+          maxDynamicContentSize={height - topInset}
+          topInset={topInset}
+          keyboardBlurBehavior="restore"
+          style={{ marginHorizontal: sideMargin }}
+          backgroundComponent={SheetBackground}
+          backdropComponent={BackdropSlot}
+          handleComponent={HeaderSlot}
+          footerComponent={footer ? FooterSlot : undefined}
+          onClose={closeOverlay}
+        >
+          {list ?? (
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View style={styles.content}>{children}</View>
+              <View style={{ height: footer ? footerHeight : bottomInset }} />
+            </BottomSheetScrollView>
+          )}
+        </BottomSheet>
+      </View>
     </SlotContext>
   );
 }
@@ -127,9 +131,7 @@ function SheetHeader({ title, onClose }: { title: string; onClose: () => void })
     <View style={styles.header}>
       <View style={styles.handle} />
       <View style={commonStyles.spacedRow}>
-        <Text isCompact role="heading" variant="title" numberOfLines={2}>
-          {title}
-        </Text>
+        <OverlayTitle title={title} />
         <IconButton icon="close" label="Close" color={colors.secondaryText} onPress={onClose} />
       </View>
     </View>

@@ -1,11 +1,12 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../theme/tokens';
 
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface SnackbarProps {
   text: string;
@@ -15,7 +16,7 @@ interface SnackbarProps {
 
 /** A short message, which screen readers announce. Its parent positions and dismisses it. */
 export function Snackbar({ text, icon, action }: SnackbarProps): ReactElement {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+  useAnnouncement(text);
 
   return (
     <View style={[styles.snackbar, action && styles.wideSnackbar]}>
@@ -44,6 +45,6 @@ const styles = StyleSheet.create({
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.45)',
   },
   wideSnackbar: { width: '100%', maxWidth: 480 },
-  text: { flexGrow: 1, paddingVertical: spacing.sm },
-  action: { marginRight: -spacing.lg, paddingHorizontal: spacing.xl },
+  text: { paddingVertical: spacing.sm },
+  action: { marginLeft: 'auto', marginRight: -spacing.lg, paddingHorizontal: spacing.xl },
 });

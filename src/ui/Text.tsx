@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { colors, typography } from '../theme/tokens';
@@ -6,6 +6,7 @@ import { colors, typography } from '../theme/tokens';
 export type TextVariant = keyof typeof typography;
 
 interface TextProps extends NativeTextProps {
+  ref?: Ref<NativeText>;
   variant?: TextVariant;
   color?: string;
   /** Limits text scaling in a layout that cannot scroll or wrap. */

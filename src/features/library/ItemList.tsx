@@ -9,6 +9,7 @@ import { commonStyles } from '../../ui/commonStyles';
 import { IconButton } from '../../ui/IconButton';
 import { SearchField } from '../../ui/SearchField';
 import { Text } from '../../ui/Text';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 
 import { LibraryRow } from './LibraryRow';
 import { useSwipedRow } from './useSwipedRow';
@@ -72,10 +73,12 @@ export function ItemList({ list, items, onCreate }: ItemListProps): ReactElement
 
 /** Stays at the top of the list, where the keyboard does not cover it. */
 function NoMatches({ list }: { list: ListName }): ReactElement {
+  const title = `No matching ${list}`;
+  useAnnouncement(title);
   return (
-    <View accessible aria-live="polite" style={styles.noMatches}>
+    <View accessible style={styles.noMatches}>
       <Text variant="heading" style={commonStyles.centeredText}>
-        No matching {list}
+        {title}
       </Text>
       <Text color={colors.secondaryText} style={commonStyles.centeredText}>
         Check the spelling, or try fewer words.

@@ -9,7 +9,7 @@ import { getElapsedSec } from '../../domain/run/runTimes';
 import { colors, radii, spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
 import { commonStyles } from '../../ui/commonStyles';
-import { FittedText } from '../../ui/FittedText';
+import { FittedText, getFittedAspectRatio } from '../../ui/FittedText';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { TouchGuard } from '../../ui/TouchGuard';
@@ -23,6 +23,8 @@ import { useRun } from './useRun';
 
 /** The buttons replace the run's controls, so a tap meant for those can arrive this much later. */
 const LATE_TAP_MS = 1000;
+
+const WORD_ASPECT_RATIO = getFittedAspectRatio(PHASE_WORDS.done);
 
 export function DoneView(): ReactElement {
   const navigation = useNavigation();
@@ -72,12 +74,9 @@ function DonePanel(): ReactElement {
   return (
     <View style={styles.panel}>
       {!endedOnStopwatch && <Icon name="checkmark-circle" size={80} color={colors.white} />}
-      <FittedText
-        testID="run-phase"
-        text={PHASE_WORDS.done}
-        color={colors.white}
-        style={endedOnStopwatch ? styles.smallWord : styles.large}
-      />
+      <View style={endedOnStopwatch ? styles.smallWord : styles.large}>
+        <FittedText testID="run-phase" text={PHASE_WORDS.done} color={colors.white} />
+      </View>
       {endedOnStopwatch && (
         <View style={styles.large}>
           <RunDigits testID="run-time" color={colors.white} />
@@ -117,8 +116,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.panel,
     backgroundColor: colors.blue,
   },
-  large: { flex: 1, alignSelf: 'stretch', maxHeight: '42%' },
-  smallWord: { maxHeight: '14%' },
+  large: { flexShrink: 1, width: '100%', aspectRatio: WORD_ASPECT_RATIO },
+  smallWord: { flexShrink: 1, width: '45%', aspectRatio: WORD_ASPECT_RATIO },
   snackbar: { left: spacing.sm, right: spacing.sm, bottom: spacing.sm },
   summary: { gap: spacing.sm },
   sideSummary: { width: 292, justifyContent: 'center' },

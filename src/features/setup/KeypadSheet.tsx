@@ -11,6 +11,7 @@ import { InlineError } from '../../ui/InlineError';
 import { useCloseOverlay } from '../../ui/overlays';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useWindowLayout } from '../../ui/useWindowLayout';
 
 const KEY_ROWS = [
@@ -131,8 +132,9 @@ function EntryText({ entry, range, initialValue }: EntryTextProps): ReactElement
     dimmed = text.slice(0, -enteredLength);
     entered = text.slice(-enteredLength);
   }
+  useAnnouncement(entry && formatValue(parseEntry(entry, range), range));
   return (
-    <Text aria-live="polite" variant="displayLarge" color={colors.accent} style={styles.entry}>
+    <Text variant="displayLarge" color={colors.accent} style={styles.entry}>
       <Text variant="displayLarge" color={colors.secondaryText} style={styles.entry}>
         {dimmed}
       </Text>
