@@ -19,8 +19,14 @@ const LANDSCAPE_SIZES = {
 /** The states of Run, Scoreboard and Clock mode. On a phone, the other screens do not rotate. */
 const ROTATING_STATE = /^(run|scoreboard|clock)-/;
 
-/** Layout and the short animations have finished by then. */
-const SETTLE_MS = 350;
+const LAYOUT_DELAY_MS = 300;
+
+/** Waits for the new layout, and for an open sheet to finish sliding in. */
+async function waitForLayout(page: Page): Promise<void> {
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  const closeButton = page.getByRole('button', { name: 'Close', exact: true });
+  if ((await closeButton.count()) > 0) await closeButton.click({ trial: true });
+}
 
 /** Shows the current state in each window size that it supports, ending in the phone's. */
 export async function forEachWindowSize(
@@ -30,13 +36,13 @@ export async function forEachWindowSize(
 ): Promise<void> {
   const sizes = { ...(ROTATING_STATE.test(stateName) && LANDSCAPE_SIZES), ...PORTRAIT_SIZES };
   const devTools = await page.context().newCDPSession(page);
-  await page.waitForTimeout(SETTLE_MS);
+  await waitForLayout(page);
   for (const [sizeName, { insets, ...size }] of Object.entries(sizes)) {
     await devTools.send('Emulation.setSafeAreaInsetsOverride', {
       insets: { ...NO_INSETS, ...insets },
     });
     await page.setViewportSize(size);
-    await page.waitForTimeout(SETTLE_MS);
+    await waitForLayout(page);
     await inspectSize(sizeName);
   }
 }

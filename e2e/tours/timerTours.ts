@@ -2,7 +2,15 @@ import type { Page } from '@playwright/test';
 
 import { createRounds, createCountdown, createStopwatch } from '../../test-support/segments';
 import { createRunRecords } from '../../test-support/storedRun';
-import { enterDigits, openApp, setFields, skipTime, startMode, tap } from '../support/app';
+import {
+  enterDigits,
+  getControl,
+  openApp,
+  setFields,
+  skipTime,
+  startMode,
+  tap,
+} from '../support/app';
 
 import type { Tour } from './tour';
 
@@ -100,6 +108,16 @@ export const TIMER_TOURS: Record<string, Tour> = {
     await inspectState('run-done');
     await tap(page, 'Close');
     await inspectState('home-alerts-offer');
+  },
+
+  async recovery(page, inspectState) {
+    await openApp(page);
+    // Makes Clock mode fail to render, and hides the report that Expo shows over the app.
+    await page.evaluate('Intl.DateTimeFormat = undefined');
+    await page.addStyleTag({ content: 'body > :not(#root) { display: none !important; }' });
+    await tap(page, 'Clock');
+    await getControl(page, 'Try again').waitFor();
+    await inspectState('recovery');
   },
 
   async settings(page, inspectState) {
