@@ -19,6 +19,10 @@ interface Discovery {
   stopScan: () => void;
 }
 
+export function isScanInProgress({ scanStatus }: DiscoveryState): boolean {
+  return scanStatus === 'starting' || scanStatus === 'scanning';
+}
+
 /** Maintains the Bluetooth state and the scan results through `getState` and `setState`. */
 export function createDiscovery(
   clockLink: ClockLink,
@@ -27,13 +31,9 @@ export function createDiscovery(
 ): Discovery {
   let stopLinkScan: Unsubscribe | undefined;
 
-  function isScanInProgress(): boolean {
-    return ['starting', 'scanning'].includes(getState().scanStatus);
-  }
-
   function stopScan(): void {
     stopLinkScan?.();
-    if (isScanInProgress()) setState({ scanStatus: 'idle' });
+    if (isScanInProgress(getState())) setState({ scanStatus: 'idle' });
   }
 
   async function updateBluetooth(getBluetooth: () => Promise<BluetoothState>): Promise<boolean> {
@@ -63,7 +63,7 @@ export function createDiscovery(
     stopScan,
     checkBluetooth: () => updateBluetooth(clockLink.getBluetoothState),
     async scan() {
-      if (isScanInProgress()) return;
+      if (isScanInProgress(getState())) return;
       setState({ scanStatus: 'starting', foundClocks: [] });
       const isReady = await updateBluetooth(clockLink.requestPermission);
       if (getState().scanStatus !== 'starting') return;

@@ -123,8 +123,9 @@ export async function loadDeviceStore(services: DeviceStoreDependencies): Promis
         return get().bluetooth;
       },
       disconnect() {
+        const isRemembered = get().connection.clock?.id === get().device?.id;
         connection.disconnect();
-        updateDevice({ autoReconnect: false });
+        if (isRemembered) updateDevice({ autoReconnect: false });
       },
       forget() {
         connection.disconnect();

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { isScanInProgress } from '../../ledClock/discovery';
 import { colors, sizes, spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
@@ -23,13 +24,13 @@ const EMPTY_LIST_NOTICES = {
 /** The results of the last scan, without the current clock. */
 export function NearbyClocks(): ReactElement {
   const { scan, stopScan } = useStores().deviceStore.getState();
-  const { scanStatus, foundClocks, currentClockId } = useDeviceStore((state) => ({
+  const { scanStatus, isScanning, foundClocks, currentClockId } = useDeviceStore((state) => ({
     scanStatus: state.scanStatus,
+    isScanning: isScanInProgress(state),
     foundClocks: state.foundClocks,
     currentClockId: selectCurrentClock(state)?.id,
   }));
   const clocks = foundClocks.filter(({ id }) => id !== currentClockId);
-  const isScanning = scanStatus === 'starting' || scanStatus === 'scanning';
   const notice = clocks.length === 0 && EMPTY_LIST_NOTICES[scanStatus];
   const scanLabel = scanStatus === 'idle' ? 'Scan' : 'Scan again';
 

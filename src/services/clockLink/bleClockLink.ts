@@ -73,9 +73,12 @@ export function createBleClockLink(systemTime: SystemTime): ClockLink {
       writeQueue: Promise.resolve(),
     };
     if (current) current.isEstablished = false;
-    void disconnect();
+    const disconnection = disconnect();
     current = connection;
     try {
+      // On Android the library cancels a device that is still connected, and rejects a second cancel.
+      await disconnection;
+      assertCurrent(connection);
       await getManager().connectToDevice(deviceId, { timeout: CONNECT_TIMEOUT_MS });
       assertCurrent(connection);
       await getManager().discoverAllServicesAndCharacteristicsForDevice(deviceId);

@@ -164,6 +164,19 @@ describe('remembered clock', () => {
     expect((await relaunch(fixture)).getStatus()).toBe('disconnected');
   });
 
+  it.each([
+    ['cancelled', 0],
+    ['dismissed', 6000],
+  ])('connects at launch after an attempt on another clock is %s', async (_name, elapsedMs) => {
+    const fixture = await createConnectedFixture();
+    fixture.deviceStore.getState().connect({ id: 'other-clock', name: 'Mat 2' });
+    await fixture.time.advance(elapsedMs);
+
+    fixture.deviceStore.getState().disconnect();
+
+    expect((await relaunch(fixture)).getStatus()).toBe('connected');
+  });
+
   it('connects at launch again once the user has reconnected', async () => {
     const fixture = await createConnectedFixture();
     fixture.deviceStore.getState().disconnect();

@@ -72,6 +72,20 @@ describe('connection', () => {
     expect(linkStates).toEqual(['connected', 'connected']);
   });
 
+  it('connects to the connected device again only after its cancellation', async () => {
+    const { link, nativeModule, emitDisconnection } = await createConnectedFixture();
+    nativeModule.cancelDeviceConnection.mockImplementationOnce(async (id) => {
+      await flushPromises();
+      emitDisconnection(id);
+      return { id };
+    });
+
+    await link.connect('A');
+
+    await expect(nativeModule.isDeviceConnected('A')).resolves.toBe(true);
+    expect(nativeModule.cancelDeviceConnection).toHaveBeenCalledTimes(1);
+  });
+
   it('reports a drop when the monitor fails', async () => {
     const { failMonitor, linkStates } = await createConnectedFixture();
 
