@@ -8,7 +8,7 @@ import type { TimeSource } from '../services/timeSource';
 import type { RunStore } from '../stores/runStore';
 import type { SettingsStore } from '../stores/settingsStore';
 
-import { getChangeCue } from './runCues';
+import { getChangeCue } from './getChangeCue';
 
 /** The bell has decayed enough by then for speech to be understood. */
 const ANNOUNCEMENT_DELAY_MS = 1200;

@@ -1,7 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-/** The full-screen views that effects depend on. Every other screen is `other`. */
-export type FocusedView = 'run' | 'scoreboard' | 'timeOfDay' | 'other';
+import type { FocusedView } from '../domain/focusedView';
+
+export type { FocusedView };
 
 export interface ViewState {
   focusedView: FocusedView;
