@@ -76,7 +76,8 @@ function PenaltyStepper({ side }: { side: Side }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  pointRow: { flex: 1, flexDirection: 'row-reverse' },
+  // Yoga adds an item's flex share to its minimum size, so this needs the same one as `stepper`.
+  pointRow: { flex: 1, flexDirection: 'row-reverse', minHeight: sizes.largeTarget },
   button: { flex: 1, minWidth: sizes.largeTarget, minHeight: sizes.largeTarget },
   addPoint: { flex: 1.5 },
   stepper: {

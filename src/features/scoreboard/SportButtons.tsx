@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ScoreAction, Side } from '../../domain/match/match';
 import { colors, sizes } from '../../theme/tokens';
 import { Button, type ButtonProps } from '../../ui/Button';
+import { commonStyles } from '../../ui/commonStyles';
 import type { TextVariant } from '../../ui/Text';
+import { TouchGuard } from '../../ui/TouchGuard';
 import { useWindowLayout } from '../../ui/useWindowLayout';
 import { useMatchStore, useStores } from '../app/appContext';
 
@@ -12,8 +14,14 @@ import { SIDE_COLORS } from './sideColors';
 import { useBoardMetrics } from './useBoardMetrics';
 import { useScoreAction } from './useScoreAction';
 
+interface GridButtonProps extends ButtonProps {
+  side: Side;
+  /** Whether a tap changes what the button does, so that a second tap has to be absorbed. */
+  isToggle?: boolean;
+}
+
 /** Tinted with its side's colour, because in portrait the two sides' buttons form one grid. */
-function GridButton({ side, ...props }: ButtonProps & { side: Side }): ReactElement {
+function GridButton({ side, isToggle, ...props }: GridButtonProps): ReactElement {
   const { isSmall, isLandscape, isTablet } = useWindowLayout();
   const { labelText, figureText } = useBoardMetrics();
   const { tint } = useMatchStore(({ board }) => SIDE_COLORS[board[side].color]);
@@ -27,13 +35,16 @@ function GridButton({ side, ...props }: ButtonProps & { side: Side }): ReactElem
   }
 
   return (
-    <Button
-      variant="raised"
-      size="tile"
-      textVariant={getTextVariant()}
-      style={[styles.tile, !props.variant && tint]}
-      {...props}
-    />
+    <View style={styles.tile}>
+      <Button
+        variant="raised"
+        size="tile"
+        textVariant={getTextVariant()}
+        style={[commonStyles.fill, !props.variant && tint]}
+        {...props}
+      />
+      {isToggle && <TouchGuard key={props.label} />}
+    </View>
   );
 }
 
@@ -57,6 +68,7 @@ export function HoldButton({ side }: { side: Side }): ReactElement {
     return (
       <GridButton
         side={side}
+        isToggle
         label="End hold"
         aria-label={`End hold for ${name}`}
         variant="primary"
@@ -68,6 +80,7 @@ export function HoldButton({ side }: { side: Side }): ReactElement {
     return (
       <GridButton
         side={side}
+        isToggle
         label="Move hold"
         aria-label={`Move hold to ${name}`}
         onPress={moveHold}
@@ -77,6 +90,7 @@ export function HoldButton({ side }: { side: Side }): ReactElement {
   return (
     <GridButton
       side={side}
+      isToggle
       label="Hold"
       aria-label={`Hold for ${name}`}
       disabled={!isScoringOpen}
@@ -96,6 +110,7 @@ export function SenshuButton({ side }: { side: Side }): ReactElement {
   return (
     <GridButton
       side={side}
+      isToggle
       label={hasSenshu ? 'Remove senshu' : 'Senshu'}
       aria-label={hasSenshu ? `Remove senshu from ${name}` : `Senshu for ${name}`}
       disabled={!isScoringOpen}

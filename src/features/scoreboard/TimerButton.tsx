@@ -1,14 +1,18 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radii, sizes, spacing } from '../../theme/tokens';
 import { Button, type ButtonProps } from '../../ui/Button';
+import { TouchGuard } from '../../ui/TouchGuard';
 import { useWindowLayout } from '../../ui/useWindowLayout';
-import { useStores } from '../app/appContext';
+import { useMatchStore, useRunStore, useStores } from '../app/appContext';
 import { useConfirmReplaceRun } from '../run/useConfirmReplaceRun';
 
 import { useMatchTimer } from './useMatchTimer';
 import { useTimeSheets } from './useTimeSheets';
+
+/** Pause becomes Start at 0:00, and a tap meant for Pause can arrive this much later. */
+const LATE_TAP_MS = 1000;
 
 /** Starts and pauses the timer, or adds one to a Points match. */
 export function TimerButton({ style }: { style: StyleProp<ViewStyle> }): ReactElement {
@@ -21,6 +25,9 @@ export function TimerButton({ style }: { style: StyleProp<ViewStyle> }): ReactEl
     hasTimer: timer.displaySec !== null,
     wouldReplaceRun: timer.wouldReplaceRun,
   }));
+  const isFinished = useRunStore(({ run }) => run?.status === 'finished');
+  const hasHold = useMatchStore(({ board }) => board.hold !== null);
+  const hasEnded = isFinished && !hasHold;
 
   function getControlProps(): ButtonProps {
     if (!hasTimer) return { label: 'Add timer', variant: 'secondary', onPress: showMatchTime };
@@ -35,17 +42,23 @@ export function TimerButton({ style }: { style: StyleProp<ViewStyle> }): ReactEl
   }
 
   return (
-    <Button
-      size="hero"
-      textVariant={isTablet ? 'displayLarge' : 'displaySmall'}
-      style={[styles.button, style]}
-      {...getControlProps()}
-    />
+    <View style={style}>
+      <Button
+        // The new key cancels a press that began before 0:00.
+        key={String(hasEnded)}
+        size="hero"
+        textVariant={isTablet ? 'displayLarge' : 'displaySmall'}
+        style={styles.button}
+        {...getControlProps()}
+      />
+      {hasEnded && <TouchGuard durationMs={LATE_TAP_MS} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   button: {
+    flex: 1,
     minHeight: sizes.largeTarget,
     gap: spacing.xs,
     paddingHorizontal: 0,
