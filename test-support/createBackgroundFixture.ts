@@ -6,6 +6,7 @@ import type { Settings } from '../src/domain/settings';
 import type { Segment } from '../src/domain/workout/segment';
 import { startAnnouncements } from '../src/effects/announcements';
 import { startBackgroundTick } from '../src/effects/backgroundTick';
+import { startMatchEvents } from '../src/effects/matchEvents';
 import { startRoundAlertsStatus } from '../src/effects/roundAlertsStatus';
 import { startRunCues } from '../src/effects/runCues';
 import { startRunNotifications } from '../src/effects/runNotifications';
@@ -52,6 +53,7 @@ export async function createBackgroundFixture(settings: Partial<Settings> = {}) 
     stopEffects = combineSubscriptions(
       startRunTicks(app, app),
       startRunCues(app, app),
+      startMatchEvents(app, app),
       startBackgroundTick(app, app),
       startRunNotifications(app, app),
       startRoundAlertsStatus(app, app),
@@ -80,6 +82,8 @@ export async function createBackgroundFixture(settings: Partial<Settings> = {}) 
     /** Stops the JS timers too, as Android does. */
     enterBackground: () => setForeground(false),
     enterForeground: () => setForeground(true),
+    /** Android can destroy the activity and keep the process. */
+    destroyActivity: () => stopEffects(),
     killApp: async () => {
       await flushPromises();
       stopEffects();

@@ -53,13 +53,14 @@ export function startBackgroundTick(
     audioOutput.startBackgroundTick(getLabel(source));
   }
 
+  function releaseTick(): void {
+    if (labelledSource) audioOutput.stopBackgroundTick();
+    labelledSource = null;
+  }
+
   function syncTick(): void {
     const source = findSource();
-    if (!source || !settingsStore.getState().settings.sound) {
-      if (labelledSource) audioOutput.stopBackgroundTick();
-      labelledSource = null;
-      return;
-    }
+    if (!source || !settingsStore.getState().settings.sound) return releaseTick();
     // Android refuses to start a foreground service from the background.
     const isDue = labelledSource ? !hasSameLabel(labelledSource, source) : appLifecycle.isActive();
     if (isDue) requestTick(source);
@@ -78,5 +79,7 @@ export function startBackgroundTick(
     settingsStore.subscribe(syncTick),
     appLifecycle.onActiveChange(handleActiveChange),
     matchStore.subscribe(syncTick),
+    // The JS runtime can outlive Android's activity, and the loop would then play without cues.
+    releaseTick,
   );
 }

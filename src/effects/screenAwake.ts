@@ -20,6 +20,8 @@ export function startScreenAwake(
     keepAwake.setEnabled(isEnabled);
   }
 
+  // Android keeps the tag of a destroyed activity, and sets no flag on a new window while it does.
+  keepAwake.setEnabled(false);
   updateKeepAwake();
   return combineSubscriptions(
     runStore.subscribe(updateKeepAwake),

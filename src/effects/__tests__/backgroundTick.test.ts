@@ -128,3 +128,13 @@ it('adds no JS timer callback in the foreground', async () => {
 
   expect(time.jsCallbackCount).toBe(60);
 });
+
+it('releases the audio when the activity is destroyed', async () => {
+  const { startRun, enterBackground, destroyActivity, audioOutput } = await createAlertsFixture();
+  startRun(createRounds());
+  enterBackground();
+
+  destroyActivity();
+
+  expect(audioOutput.isBackgroundTickOn).toBe(false);
+});

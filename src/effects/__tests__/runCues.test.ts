@@ -65,14 +65,14 @@ describe('boundary cues', () => {
     expect(audioOutput.playedCues).toEqual(['workStart']);
   });
 
-  it('leaves the finish cue of a match to the Scoreboard', async () => {
+  it('does not repeat the Scoreboard finish cue of a match', async () => {
     const { time, getControls, audioOutput } = await createBackgroundFixture(BOUNDARY_CUES_ONLY);
     getControls().open({ ...createRunRequest(createCountdown(5)), kind: 'match' });
     getControls().start();
 
     await time.advance(6000);
 
-    expect(audioOutput.playedCues).toEqual(['workStart']);
+    expect(audioOutput.playedCues).toEqual(['workStart', 'finish']);
   });
 });
 
