@@ -1,5 +1,8 @@
-import { getLedScore, isHoldActive } from '../domain/match/ledScore';
+import { isHoldActive } from '../domain/match/hold';
+import { getLedScore } from '../domain/match/ledScore';
+import { createStoppedRun, getOwnRun } from '../domain/match/matchTimer';
 import { getWarnSec } from '../domain/run/cues';
+import { isRunInProgress, type RunState } from '../domain/run/runState';
 import { createClockSync } from '../ledClock/clockSync';
 import type { Delivery } from '../ledClock/delivery';
 import { getDisplayMode } from '../ledClock/display';
@@ -12,7 +15,7 @@ import { DEFAULT_DEVICE_SETTINGS } from '../storage/deviceRecord';
 import type { DeviceStore } from '../stores/deviceStore';
 import type { MatchStore } from '../stores/matchStore';
 import type { MessageStore } from '../stores/messageStore';
-import type { RunStore, RunStoreState } from '../stores/runStore';
+import type { RunStore } from '../stores/runStore';
 import type { SettingsStore } from '../stores/settingsStore';
 import type { ViewStore } from '../stores/viewStore';
 
@@ -20,7 +23,7 @@ import type { ViewStore } from '../stores/viewStore';
  * The time for which the clock stays on a run that has ended, so that it reaches 0:00 and sounds
  * before it changes its display. The finish cue keeps the background tick alive for longer.
  */
-const FINISH_HOLD_MS = 2000;
+const FINISH_DISPLAY_DELAY_MS = 2000;
 
 const FAILURE_TEXTS = {
   outage: 'Clock not responding',
@@ -59,19 +62,34 @@ function mirrorConnection(
   delivery: Delivery,
 ): Unsubscribe {
   const { deviceStore, matchStore, messageStore, runStore, settingsStore, viewStore } = stores;
-  const getRun = () => runStore.getState().run;
+  let mirroredRun: RunState | null = null;
+  let cancelDisplayChange: Unsubscribe | undefined;
   const sync = createClockSync(services, delivery, {
-    getRun,
+    getRun: () => mirroredRun,
     getSettings: () => getClockSettings(stores),
     getScore: () => getLedScore(matchStore.getState().match),
-    getDisplayMode: () => getDisplayMode(getRun(), viewStore.getState().focusedView),
+    getDisplayMode: () => getDisplayMode(mirroredRun, viewStore.getState().focusedView),
   });
-  let mirroredRun = getRun();
-  let cancelFinishHold: Unsubscribe | undefined;
 
-  function mirrorRun({ run, cause }: RunStoreState): void {
+  /** Returns the store's run, or the match's stopped timer while the Scoreboard shows that. */
+  function selectRun(): RunState | null {
+    const { run } = runStore.getState();
+    const isScoreboard = viewStore.getState().focusedView === 'scoreboard';
+    if (!isScoreboard || isRunInProgress(run) || getOwnRun(run)) return run;
+    const isFinishDisplayed =
+      run?.status === 'finished' &&
+      run.plan === mirroredRun?.plan &&
+      services.timeSource.getNowMs() < run.updatedAt + FINISH_DISPLAY_DELAY_MS;
+    if (isFinishDisplayed) return run;
+    const stoppedRun = createStoppedRun(matchStore.getState().match);
+    return stoppedRun?.plan.id === mirroredRun?.plan.id ? mirroredRun : stoppedRun;
+  }
+
+  function mirrorRun(): void {
+    const run = selectRun();
     // A control that another subscriber applies is reported twice.
     if (run === mirroredRun) return;
+    const cause = run?.plan === mirroredRun?.plan ? runStore.getState().cause : 'open';
     mirroredRun = run;
     if (cause === 'tick') {
       sync.syncBlocks();
@@ -79,15 +97,21 @@ function mirrorConnection(
       sync.syncSettings();
       sync.sendTimer(cause === 'addTime');
     }
-    cancelFinishHold?.();
+    cancelDisplayChange?.();
     if (cause === 'tick' && run?.status === 'finished') {
-      const holdEndsAt = run.updatedAt + FINISH_HOLD_MS;
-      cancelFinishHold = services.scheduler.scheduleAt(holdEndsAt, sync.syncDisplayMode);
+      const displayChangeAt = run.updatedAt + FINISH_DISPLAY_DELAY_MS;
+      cancelDisplayChange = services.scheduler.scheduleAt(displayChangeAt, syncDisplay);
     } else {
       sync.syncDisplayMode();
     }
   }
 
+  function syncDisplay(): void {
+    mirrorRun();
+    sync.syncDisplayMode();
+  }
+
+  mirroredRun = selectRun();
   sync.sendFullState();
   return combineSubscriptions(
     runStore.subscribe(mirrorRun),
@@ -95,7 +119,8 @@ function mirrorConnection(
     deviceStore.subscribe(sync.syncSettings),
     matchStore.subscribe(sync.syncSettings),
     matchStore.subscribe(sync.syncScore),
-    viewStore.subscribe(sync.syncDisplayMode),
+    matchStore.subscribe(mirrorRun),
+    viewStore.subscribe(syncDisplay),
     services.appLifecycle.onActiveChange((isActive) => {
       if (isActive) sync.sendTimer();
     }),
@@ -103,7 +128,7 @@ function mirrorConnection(
       if (event === 'recovery') sync.sendFullState();
       else messageStore.getState().showToast(FAILURE_TEXTS[event], 'error');
     }),
-    () => cancelFinishHold?.(),
+    () => cancelDisplayChange?.(),
     sync.stop,
   );
 }

@@ -1,11 +1,12 @@
-import { listBoundaryAlerts, type BoundaryAlert } from '../domain/run/alertSchedule';
+import { listAlerts } from '../domain/match/matchAlerts';
+import type { BoundaryAlert } from '../domain/run/alertSchedule';
 import { isSamePosition } from '../domain/run/runState';
-import { advanceRun } from '../domain/run/transitions';
 import type { AppLifecycle } from '../services/appLifecycle';
 import type { AudioOutput } from '../services/audio/audioOutput';
 import { combineSubscriptions, type Unsubscribe } from '../services/emitter';
 import type { Notifications, NotificationSignal } from '../services/notifications/notifications';
 import type { TimeSource } from '../services/timeSource';
+import type { MatchStore } from '../stores/matchStore';
 import { areRoundAlertsOn, type RoundAlertsStore } from '../stores/roundAlertsStore';
 import type { RunStore } from '../stores/runStore';
 import type { SettingsStore } from '../stores/settingsStore';
@@ -23,6 +24,7 @@ interface Services {
 }
 
 interface Stores {
+  matchStore: MatchStore;
   roundAlertsStore: RoundAlertsStore;
   runStore: RunStore;
   settingsStore: SettingsStore;
@@ -38,18 +40,16 @@ function hasSignal({ sound, vibrate }: NotificationSignal): boolean {
  */
 export function startRunNotifications(
   { appLifecycle, audioOutput, notifications, timeSource }: Services,
-  { roundAlertsStore, runStore, settingsStore }: Stores,
+  { matchStore, roundAlertsStore, runStore, settingsStore }: Stores,
 ): Unsubscribe {
   let pendingAlerts: ScheduledAlert[] = [];
   let lastDueAlert: ScheduledAlert | undefined;
   let silentUntilMs = 0;
 
   function listRequiredAlerts(nowMs: number): ScheduledAlert[] {
-    const { run } = runStore.getState();
-    if (!run || appLifecycle.isActive() || !areRoundAlertsOn(roundAlertsStore.getState()))
-      return [];
+    if (appLifecycle.isActive() || !areRoundAlertsOn(roundAlertsStore.getState())) return [];
     const { sound, vibrate } = settingsStore.getState().settings;
-    return listBoundaryAlerts(advanceRun(run, nowMs)).map((alert) =>
+    return listAlerts(runStore.getState().run, matchStore.getState().match, nowMs).map((alert) =>
       sound && alert.atMs <= silentUntilMs
         ? { ...alert, sound: null, vibrate: false }
         : { ...alert, sound: sound ? alert.cue : null, vibrate },
@@ -108,6 +108,9 @@ export function startRunNotifications(
     runStore.subscribe(({ run, cause }, { run: previous }) => {
       const isWithinPhase = run?.status === 'running' && previous && isSamePosition(run, previous);
       if (!appLifecycle.isActive() && (cause !== 'tick' || !isWithinPhase)) syncAlerts();
+    }),
+    matchStore.subscribe(() => {
+      if (!appLifecycle.isActive()) syncAlerts();
     }),
     settingsStore.subscribe(syncAlerts),
     roundAlertsStore.subscribe((state, previous) => {

@@ -7,7 +7,7 @@ import type { RecordStorage } from '../storage/recordStorage';
 import { writeRunDefinition, writeRunSnapshot } from '../storage/runRecords';
 import type { RunStore } from '../stores/runStore';
 
-/** Stores the run for `readRun` on each control, at its end and on leaving the foreground. */
+/** Stores the run for `readRun` at launch, on each control, at its end and on leaving the foreground. */
 export function startRunSnapshots(
   { appLifecycle, timeSource }: { appLifecycle: AppLifecycle; timeSource: TimeSource },
   { storage, runStore }: { storage: RecordStorage; runStore: RunStore },
@@ -40,7 +40,8 @@ export function startRunSnapshots(
     if (runStore.getState().run?.status === 'finished') saveRun();
   }
 
-  saveFinishedRun();
+  // Loading can change the restored run: a hold that won in the meantime pauses it.
+  saveRun();
   return combineSubscriptions(
     runStore.subscribe(({ cause }) => (cause === 'tick' ? saveFinishedRun() : saveRun())),
     appLifecycle.onActiveChange((isActive) => (isActive ? saveFinishedRun() : saveRun())),

@@ -29,7 +29,7 @@ const eventSchema = v.variant('type', [
   v.object({ type: v.literal('senshu'), side: v.nullable(side) }),
   v.object({ type: v.literal('declareWinner'), side }),
   v.object({ type: v.literal('rename'), side, name: nameSchema }),
-  v.object({ type: v.picklist(['swap', 'reset', 'goldenScore']) }),
+  v.object({ type: v.picklist(['swap', 'reset', 'goldenScore', 'moveHold', 'endHold']) }),
 ]);
 
 const matchFieldsSchema: RecordSchema<Match> = v.object({

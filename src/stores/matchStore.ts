@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getBoard, type Board } from '../domain/match/board';
-import { endHold, moveHold, pauseHold, resumeHold } from '../domain/match/hold';
+import { pauseHold, resumeHold } from '../domain/match/hold';
 import type { Match, MatchEvent, RuleSet, ScoreAction, Side } from '../domain/match/match';
-import { getOwnRun } from '../domain/match/matchTimer';
+import { getMatchTimer, getOwnRun } from '../domain/match/matchTimer';
 import { getResult } from '../domain/match/result';
 import { getTally, hasScores } from '../domain/match/tally';
 import { createMatch, recordEvent, undoEvent } from '../domain/match/transitions';
@@ -64,6 +64,7 @@ function createMatchStore(
       runStore,
       getMatch,
       saveMatch,
+      offerRestore,
     });
 
     function saveMatch(match: Match, changedAt = timeSource.getNowMs(), isUndo = false): void {
@@ -76,6 +77,13 @@ function createMatchStore(
     function offerUndo(text: string, onUndo: () => void): void {
       offeredUndo = onUndo;
       messageStore.getState().offerUndo(text, onUndo);
+    }
+
+    function offerRestore(text: string, previous: Match): void {
+      offerUndo(text, () => {
+        timerActions.closeTimer();
+        saveMatch(previous, timeSource.getNowMs(), true);
+      });
     }
 
     function withdrawUndoOffer(): void {
@@ -115,11 +123,7 @@ function createMatchStore(
       // A double tap must not take away the Undo of its first tap.
       if (!isStarted && ruleSet === previous.ruleSet) return;
       resetTimer(createMatch(ruleSet, previous));
-      if (!isStarted) return;
-      offerUndo(undoText, () => {
-        timerActions.closeTimer();
-        saveMatch(previous, timeSource.getNowMs(), true);
-      });
+      if (isStarted) offerRestore(undoText, previous);
     }
 
     return {
@@ -129,16 +133,22 @@ function createMatchStore(
       changedAt: timeSource.getNowMs(),
       isUndo: false,
       addScore: (side, action) => void applyEvent({ type: 'score', side, action }),
-      startHold: (side) =>
-        void applyEvent({ type: 'hold', side, elapsedMs: 0, updatedAt: timeSource.getNowMs() }),
-      moveHold: () => void applyAction(moveHold),
-      endHold: () => void applyAction(endHold),
+      startHold(side) {
+        const isPaused = getMatchTimer(getMatch(), runStore.getState().run).status === 'paused';
+        const updatedAt = isPaused ? null : timeSource.getNowMs();
+        applyEvent({ type: 'hold', side, elapsedMs: 0, updatedAt });
+      },
+      moveHold: () => void applyEvent({ type: 'moveHold' }),
+      endHold: () => void applyEvent({ type: 'endHold' }),
       setSenshu: (side) => void applyEvent({ type: 'senshu', side }),
       declareWinner: (side) => void applyEvent({ type: 'declareWinner', side }),
       renameSide: (side, name) => void applyEvent({ type: 'rename', side, name: name.trim() }),
       swapSides: () => void applyEvent({ type: 'swap' }),
       resetScores() {
-        if (applyEvent({ type: 'reset' })) offerUndo('Scores reset', undo);
+        // The next bout cannot use the stopwatch of a golden score that has ended.
+        const isGoldenScoreOver = get().board.result && getTally(getMatch()).isGoldenScore;
+        if (isGoldenScoreOver) replaceMatch(getMatch().ruleSet, 'Scores reset');
+        else if (applyEvent({ type: 'reset' })) offerUndo('Scores reset', undo);
       },
       undo,
       startNewMatch: () => replaceMatch(getMatch().ruleSet, 'New match'),

@@ -1,10 +1,15 @@
 import { MS_PER_SEC } from '../domain/duration';
-import { advanceHold, getHold, getHoldWinAt, pauseHold, resumeHold } from '../domain/match/hold';
+import {
+  advanceHold,
+  getHoldWinAt,
+  isHoldActive,
+  pauseHold,
+  resumeHold,
+} from '../domain/match/hold';
 import type { Match } from '../domain/match/match';
 import { createMatchRunRequest, getMatchTimer, getOwnRun } from '../domain/match/matchTimer';
 import { getResult } from '../domain/match/result';
 import { getMatchSecRange } from '../domain/match/ruleSets';
-import { getTally } from '../domain/match/tally';
 import { recordEvent } from '../domain/match/transitions';
 import type { RunState } from '../domain/run/runState';
 import { getDisplaySec } from '../domain/run/runTimes';
@@ -39,6 +44,8 @@ interface MatchTimerDependencies {
   getMatch: () => Match;
   /** `changedAt` defaults to the current time. */
   saveMatch: (match: Match, changedAt?: number) => void;
+  /** Offers the Undo that restores `previous`. */
+  offerRestore: (text: string, previous: Match) => void;
 }
 
 /** Pauses the match's own run, and takes back the time that it has counted since `resultAt`. */
@@ -58,6 +65,7 @@ export function createMatchTimerActions({
   runStore,
   getMatch,
   saveMatch,
+  offerRestore,
 }: MatchTimerDependencies): MatchTimerActions & { resetTimer: (match: Match) => void } {
   const runActions = runStore.getState();
   const getRun = () => runStore.getState().run;
@@ -100,23 +108,23 @@ export function createMatchTimerActions({
     if (getOwnRun(getRun())) runActions.close();
   }
 
-  /** Saves `match` with its timer not started. An open run is reopened, so the LED clock shows it. */
+  /** Saves `match` with its timer not started. */
   function resetTimer(match: Match): void {
-    const hadOwnRun = getOwnRun(getRun()) !== null;
     closeTimer();
     saveMatch({ ...match, timerSec: null });
-    if (hadOwnRun && match.matchSec !== null) runActions.open(createMatchRunRequest(getMatch()));
   }
 
   function startNewRun(): void {
-    const match = getMatch();
-    runActions.open(createMatchRunRequest(match));
+    runActions.open(createMatchRunRequest(getMatch()), getMatch().timerSec);
     runActions.start();
-    if (!getTally(match).isGoldenScore || !match.timerSec) return;
-    // A stopwatch always opens at 0:00, and only a paused run can be corrected.
-    runActions.pause();
-    runActions.correctTime(match.timerSec);
-    runActions.start();
+  }
+
+  /** `applyChange` leaves the timer stopped, so a hold pauses with it. */
+  function changeTime(undoText: string, applyChange: () => void): void {
+    setHoldRunning(false);
+    const previous = getMatch();
+    applyChange();
+    if (previous.timerSec !== null && previous !== getMatch()) offerRestore(undoText, previous);
   }
 
   return {
@@ -132,7 +140,8 @@ export function createMatchTimerActions({
         return startNewRun();
       }
       if (control !== 'start') return;
-      if (status === 'finished') return getHold(getMatch()) ? setHoldRunning(true) : startNewRun();
+      if (status === 'finished')
+        return isHoldActive(getMatch()) ? setHoldRunning(true) : startNewRun();
       return isTraining || getOwnRun(getRun()) ? runActions.start() : startNewRun();
     },
     pauseTimer() {
@@ -149,13 +158,16 @@ export function createMatchTimerActions({
     },
     correctTime(displaySec) {
       if (!getTimer().canCorrectTime || !isInRange(displaySec, DURATION_RANGE)) return;
-      return getOwnRun(getRun()) ? runActions.correctTime(displaySec) : saveTimerSec(displaySec);
+      changeTime('Time corrected', () =>
+        getOwnRun(getRun()) ? runActions.correctTime(displaySec) : saveTimerSec(displaySec),
+      );
     },
     setMatchSec(matchSec) {
-      const match = getMatch();
-      if (!getTimer().canSetMatchSec || !isInRange(matchSec, getMatchSecRange(match.ruleSet)))
-        return;
-      resetTimer({ ...match, matchSec: matchSec || null });
+      const range = getMatchSecRange(getMatch().ruleSet);
+      if (!getTimer().canSetMatchSec || !isInRange(matchSec, range)) return;
+      changeTime('Match time changed', () =>
+        resetTimer({ ...getMatch(), matchSec: matchSec || null }),
+      );
     },
   };
 }

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createRunPlan, type RunDefinition } from '../domain/run/runPlan';
-import { createRun, type RunState } from '../domain/run/runState';
+import type { RunState } from '../domain/run/runState';
 import * as transitions from '../domain/run/transitions';
 import type { TimeSource } from '../services/timeSource';
 
@@ -26,8 +26,8 @@ export type RunRequest = Omit<RunDefinition, 'id'>;
 export interface RunStoreState {
   run: RunState | null;
   cause: RunChangeCause;
-  /** Replaces the run with an idle one. */
-  open: (request: RunRequest) => void;
+  /** Replaces the run with an idle one, or with one that is paused at `displaySec`. */
+  open: (request: RunRequest, displaySec?: number | null) => void;
   close: () => void;
   tick: () => void;
   start: () => void;
@@ -111,9 +111,9 @@ export function createRunStore(
     return {
       run: restoredRun,
       cause: 'restore',
-      open(request) {
+      open(request, displaySec = null) {
         const plan = createRunPlan({ ...request, id: createId() });
-        replaceRun('open', createRun(plan, timeSource.getNowMs()));
+        replaceRun('open', transitions.openRun(plan, timeSource.getNowMs(), displaySec));
       },
       close: () => replaceRun('close', null),
       tick: () => void advanceToNow(),

@@ -63,6 +63,10 @@ function describeLastEvent({ ruleSet, events }: Match, tally: Tally): string | n
     }
     case 'hold':
       return `hold for ${getName(event.side)}`;
+    case 'moveHold':
+      return 'hold move';
+    case 'endHold':
+      return 'end of hold';
     case 'senshu':
       return event.side ? `senshu for ${getName(event.side)}` : 'removed senshu';
     case 'declareWinner':

@@ -2,23 +2,28 @@
 import { MS_PER_SEC } from '../duration';
 
 import { getHoldAction, getWinningHoldMs } from './judo';
-import { getOpposite, type HoldEvent, type Match, type MatchEvent, type Side } from './match';
-import { findHolder, isScoringOpen } from './result';
+import { findHolder, type HoldEvent, type Match, type Side } from './match';
+import { isScoringOpen } from './result';
 import { getTally } from './tally';
 
 interface Hold {
   event: HoldEvent;
-  /** Where the holder is now, which differs from `event.side` after a swap. */
+  /** Where the holder is now, which differs from `event.side` after a swap or a move. */
   side: Side;
   winningMs: number;
 }
 
-/** A hold that a result or a reset interrupted stays in the events for Undo, but is not returned. */
+/** A hold that has ended or been interrupted stays in the events for Undo, but is not returned. */
 export function getHold(match: Match, tally = getTally(match)): Hold | null {
   const side = findHolder(tally);
   const event = match.events.findLast((candidate) => candidate.type === 'hold');
   if (!side || !event || !isScoringOpen(match, tally)) return null;
   return { event, side, winningMs: getWinningHoldMs(tally[side], tally.isGoldenScore) };
+}
+
+/** True while a hold is running or paused. */
+export function isHoldActive(match: Match): boolean {
+  return getHold(match) !== null;
 }
 
 /** Returns the instant at which the hold's digits next change, or null unless a hold is running. */
@@ -35,16 +40,14 @@ export function getHoldWinAt(match: Match): number | null {
   return hold.event.updatedAt + hold.winningMs - hold.event.elapsedMs;
 }
 
-/** Returns the score event that a hold of `elapsedMs` earns, or null. */
-export function createHoldScore(side: Side, elapsedMs: number): MatchEvent | null {
-  const action = getHoldAction(elapsedMs);
-  return action && { type: 'score', side, action };
-}
-
-/** Appends `replacement`, so that it is what Undo takes back next. */
-function replaceHold(match: Match, hold: Hold, replacement: MatchEvent | null): Match {
-  const events = match.events.filter((event) => event !== hold.event);
-  return { ...match, events: replacement ? [...events, replacement] : events };
+/** Removes the hold and its moves, and appends the score, so that Undo takes that back next. */
+function replaceWithWinningScore(match: Match, { event, side, winningMs }: Hold): Match {
+  const holdIndex = match.events.indexOf(event);
+  const events = match.events.filter(
+    ({ type }, index) => index < holdIndex || (type !== 'hold' && type !== 'moveHold'),
+  );
+  const action = getHoldAction(winningMs);
+  return { ...match, events: action ? [...events, { type: 'score', side, action }] : events };
 }
 
 function updateHold(match: Match, holdEvent: HoldEvent, changes: Partial<HoldEvent>): Match {
@@ -61,10 +64,10 @@ export function advanceHold(match: Match, nowMs: number): Match {
   const elapsedMs = hold.event.elapsedMs + nowMs - hold.event.updatedAt;
   return elapsedMs < hold.winningMs
     ? updateHold(match, hold.event, { elapsedMs, updatedAt: nowMs })
-    : replaceHold(match, hold, createHoldScore(hold.side, hold.winningMs));
+    : replaceWithWinningScore(match, hold);
 }
 
-/** Also pauses a hold that has just been interrupted, so that Undo returns it paused. */
+/** Also pauses a hold that has just ended or been interrupted, so that Undo returns it paused. */
 export function pauseHold(match: Match): Match {
   const event = match.events.findLast((candidate) => candidate.type === 'hold');
   return event && event.updatedAt !== null ? updateHold(match, event, { updatedAt: null }) : match;
@@ -73,16 +76,4 @@ export function pauseHold(match: Match): Match {
 export function resumeHold(match: Match, nowMs: number): Match {
   const event = getHold(match)?.event;
   return event?.updatedAt === null ? updateHold(match, event, { updatedAt: nowMs }) : match;
-}
-
-export function moveHold(match: Match): Match {
-  const hold = getHold(match);
-  if (!hold) return match;
-  const movedMatch = replaceHold(match, hold, { ...hold.event, side: getOpposite(hold.side) });
-  return getHold(movedMatch) ? movedMatch : pauseHold(movedMatch);
-}
-
-export function endHold(match: Match): Match {
-  const hold = getHold(match);
-  return hold ? replaceHold(match, hold, createHoldScore(hold.side, hold.event.elapsedMs)) : match;
 }

@@ -1,4 +1,3 @@
-import { getHold } from './hold';
 import type { Match } from './match';
 import { getSideScore, getTally } from './tally';
 
@@ -24,9 +23,4 @@ export function getLedScore(match: Match): LedScore {
     leftAdvantageCount: left.advantageCount,
     rightAdvantageCount: right.advantageCount,
   };
-}
-
-/** True while a hold is running or paused. The LED clock's buzzer is off for that time. */
-export function isHoldActive(match: Match): boolean {
-  return getHold(match) !== null;
 }

@@ -24,7 +24,7 @@ export const SCORE_ACTIONS = [
 
 export type ScoreAction = (typeof SCORE_ACTIONS)[number];
 
-/** A judo hold that has not ended. When it ends, the score that it earned replaces it. */
+/** The start of a judo hold, updated as it runs. If it wins the match, its score replaces it. */
 export interface HoldEvent {
   type: 'hold';
   side: Side;
@@ -40,7 +40,7 @@ export type MatchEvent =
   | { type: 'senshu'; side: Side | null }
   | { type: 'declareWinner'; side: Side }
   | { type: 'rename'; side: Side; name: string }
-  | { type: 'swap' | 'reset' | 'goldenScore' };
+  | { type: 'swap' | 'reset' | 'goldenScore' | 'moveHold' | 'endHold' };
 
 export interface Competitor {
   /** Null when the competitor goes by the rule set's default name. */
@@ -77,6 +77,10 @@ export interface Match {
 
 export function getOpposite(side: Side): Side {
   return side === 'left' ? 'right' : 'left';
+}
+
+export function findHolder(tally: Tally): Side | undefined {
+  return SIDES.find((side) => tally[side].holdMs !== null);
 }
 
 export function getCount(competitor: Competitor, action: ScoreAction): number {

@@ -1,9 +1,10 @@
-import type { RunDefinition } from '../run/runPlan';
+import { createRunPlan, type RunDefinition } from '../run/runPlan';
 import { isRunInProgress, type RunState, type RunStatus } from '../run/runState';
 import { getDisplaySec, getMaxDisplaySec } from '../run/runTimes';
+import { openRun, skipSegment, startRun } from '../run/transitions';
 import { createSegment } from '../workout/segment';
 
-import { getHold } from './hold';
+import { getHoldWinAt, isHoldActive } from './hold';
 import type { Match } from './match';
 import { getStage, isTimeUp } from './result';
 import { RULES } from './ruleSets';
@@ -31,13 +32,17 @@ export function getOwnRun(run: RunState | null): RunState | null {
   return run?.plan.kind === 'match' ? run : null;
 }
 
-/** Defines a run for the time that is left, or an open stopwatch in golden score. */
+/** Defines a run for the match time, or an open stopwatch in golden score. */
 export function createMatchRunRequest(match: Match): Omit<RunDefinition, 'id'> {
   const { name, fixedWarnSec = null } = RULES[match.ruleSet];
-  const durationSec = match.timerSec || match.matchSec;
   const segment = getTally(match).isGoldenScore
     ? createSegment({ id: 'match', mode: 'stopwatch', label: 'Golden score' })
-    : createSegment({ id: 'match', mode: 'countdown', label: 'Match', durationSec });
+    : createSegment({
+        id: 'match',
+        mode: 'countdown',
+        label: 'Match',
+        durationSec: match.matchSec,
+      });
   return {
     name: `${name} match`,
     kind: 'match',
@@ -47,6 +52,18 @@ export function createMatchRunRequest(match: Match): Omit<RunDefinition, 'id'> {
   };
 }
 
+/**
+ * Describes as a run the timer of a match that has no run open, or returns null without a timer.
+ * Equal timers get equal plan IDs.
+ */
+export function createStoppedRun(match: Match): RunState | null {
+  if (match.matchSec === null) return null;
+  const request = createMatchRunRequest(match);
+  const plan = createRunPlan({ ...request, id: JSON.stringify([request, match.timerSec]) });
+  const run = openRun(plan, 0, match.timerSec);
+  return isTimeUp(match) ? skipSegment(startRun(run, 0)) : run;
+}
+
 function getOwnStatus(match: Match, ownRun: RunState | null): RunStatus {
   if (ownRun) return ownRun.status;
   if (match.timerSec === null) return 'idle';
@@ -54,10 +71,9 @@ function getOwnStatus(match: Match, ownRun: RunState | null): RunStatus {
 }
 
 function getOwnControl(match: Match, status: RunStatus): MatchTimer['control'] {
-  if (status === 'running') return 'pause';
+  if (status === 'running' || getHoldWinAt(match) !== null) return 'pause';
   // At 0:00 the button controls the hold alone.
-  const hold = status === 'finished' ? getHold(match) : null;
-  if (hold) return hold.event.updatedAt === null ? 'start' : 'pause';
+  if (isHoldActive(match)) return 'start';
   const stage = getStage(match);
   if (stage === 'result' || stage === 'decision' || match.matchSec === null) return null;
   return stage === 'goldenScorePending' ? 'startGoldenScore' : 'start';

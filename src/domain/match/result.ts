@@ -1,4 +1,12 @@
-import { getOpposite, SIDES, type Match, type RuleSet, type Side, type Tally } from './match';
+import {
+  findHolder,
+  getOpposite,
+  SIDES,
+  type Match,
+  type RuleSet,
+  type Side,
+  type Tally,
+} from './match';
 import { RULES } from './ruleSets';
 import { getTally } from './tally';
 
@@ -36,10 +44,6 @@ function findOutrightWin(ruleSet: RuleSet, tally: Tally): Win | null {
   }
   const leader = tally.isGoldenScore ? findLeader(ruleSet, tally) : null;
   return leader && { winner: leader.winner, reason: `${leader.reason} in golden score` };
-}
-
-export function findHolder(tally: Tally): Side | undefined {
-  return SIDES.find((side) => tally[side].holdMs !== null);
 }
 
 /** Returns whether the match time has run out. Golden score has no end. */

@@ -1,6 +1,8 @@
+import { getHoldAction } from './judo';
 import { settleSenshu } from './karate';
 import {
   createTally,
+  findHolder,
   getCount,
   getOpposite,
   SIDES,
@@ -22,6 +24,19 @@ function updateSide(tally: Tally, side: Side, changes: Partial<Competitor>): Tal
   return { ...tally, [side]: { ...tally[side], ...changes } };
 }
 
+/** Passes the hold to the opponent, or turns it into the score that it has earned. */
+function releaseHold(tally: Tally, type: 'moveHold' | 'endHold'): Tally {
+  const side = findHolder(tally);
+  if (!side) return tally;
+  const { holdMs } = tally[side];
+  const releasedTally = updateSide(tally, side, { holdMs: null });
+  if (type === 'moveHold') return updateSide(releasedTally, getOpposite(side), { holdMs });
+  const action = getHoldAction(holdMs ?? 0);
+  return action
+    ? applyEvent('judo', releasedTally, { type: 'score', side, action })
+    : releasedTally;
+}
+
 export function applyEvent(ruleSet: RuleSet, tally: Tally, event: MatchEvent): Tally {
   switch (event.type) {
     case 'score': {
@@ -32,6 +47,9 @@ export function applyEvent(ruleSet: RuleSet, tally: Tally, event: MatchEvent): T
     }
     case 'hold':
       return updateSide(tally, event.side, { holdMs: event.elapsedMs });
+    case 'moveHold':
+    case 'endHold':
+      return releaseHold(tally, event.type);
     case 'senshu':
       return settleSenshu(tally, event.side);
     case 'declareWinner': {

@@ -1,9 +1,9 @@
 /** Changes to a match's events. Each function returns `match` itself when it has no effect. */
 import { getNameError } from '../name';
 
-import { createHoldScore, getHold, pauseHold } from './hold';
-import { createTally, SIDES, type Match, type MatchEvent, type RuleSet, type Tally } from './match';
-import { findHolder, getStage, isScoringOpen } from './result';
+import { isHoldActive, pauseHold } from './hold';
+import { createTally, findHolder, SIDES, type Match, type MatchEvent, type RuleSet } from './match';
+import { getStage, isScoringOpen } from './result';
 import { RULES } from './ruleSets';
 import { applyEvent, areScoresInRange, getSideName, getTally, hasScores } from './tally';
 
@@ -34,6 +34,9 @@ export function canRecordEvent(match: Match, event: MatchEvent, tally = getTally
       );
     case 'hold':
       return ruleSet === 'judo' && isScoringOpen(match, tally) && !findHolder(tally);
+    case 'moveHold':
+    case 'endHold':
+      return isHoldActive(match);
     case 'senshu': {
       const senshuSide = SIDES.find((side) => tally[side].hasSenshu) ?? null;
       return ruleSet === 'karate' && isScoringOpen(match, tally) && event.side !== senshuSide;
@@ -51,23 +54,25 @@ export function canRecordEvent(match: Match, event: MatchEvent, tally = getTally
   }
 }
 
-/** A hold cannot continue outside the events, so the base tally gets the score that it earned. */
-function addToBaseTally({ ruleSet, baseTally }: Match, event: MatchEvent): Tally {
-  const finalEvent = event.type === 'hold' ? createHoldScore(event.side, event.elapsedMs) : event;
-  return finalEvent ? applyEvent(ruleSet, baseTally, finalEvent) : baseTally;
+/** A hold cannot continue outside the events, so it moves to `baseTally` together with its end. */
+function limitEventCount(match: Match): Match {
+  if (match.events.length <= MAX_EVENT_COUNT) return match;
+  const events = [...match.events];
+  let { baseTally } = match;
+  do {
+    baseTally = applyEvent(match.ruleSet, baseTally, events.shift() ?? { type: 'endHold' });
+  } while (findHolder(baseTally));
+  return { ...match, baseTally, events };
 }
 
-function limitEventCount(match: Match): Match {
-  const [oldestEvent, ...events] = match.events;
-  if (!oldestEvent || events.length < MAX_EVENT_COUNT) return match;
-  return { ...match, baseTally: addToBaseTally(match, oldestEvent), events };
+function pauseInactiveHold(match: Match): Match {
+  return isHoldActive(match) ? match : pauseHold(match);
 }
 
 /** Expects a match whose hold `advanceHold` has brought up to the current time. */
 export function recordEvent(match: Match, event: MatchEvent): Match {
   if (!canRecordEvent(match, event)) return match;
-  const nextMatch = limitEventCount({ ...match, events: [...match.events, event] });
-  return getHold(nextMatch) ? nextMatch : pauseHold(nextMatch);
+  return pauseInactiveHold(limitEventCount({ ...match, events: [...match.events, event] }));
 }
 
 /** Removes the last event. Taking back golden score returns the match timer to 0:00. */
@@ -75,5 +80,5 @@ export function undoEvent(match: Match): Match {
   const event = match.events.at(-1);
   if (!event) return match;
   const timerSec = event.type === 'goldenScore' ? 0 : match.timerSec;
-  return { ...match, timerSec, events: match.events.slice(0, -1) };
+  return pauseInactiveHold({ ...match, timerSec, events: match.events.slice(0, -1) });
 }

@@ -29,6 +29,7 @@ function listPhaseParts(run: RunState): (string | null)[] {
 function listParts(run: RunState): string[] {
   if (run.status === 'finished') return [run.plan.kind === 'match' ? 'Time' : 'Done'];
   const segment = getCurrentSegment(run);
+  if (run.plan.kind === 'match') return [getSegmentName(segment)];
   const isNamed = run.phaseIndex === 0 && (segment.label !== '' || run.plan.segments.length > 1);
   const parts = [isNamed ? getSegmentName(segment) : null, ...listPhaseParts(run)];
   return parts.filter((part) => part !== null);

@@ -4,6 +4,7 @@
  */
 import { MAX_DURATION_SEC, MS_PER_SEC } from '../duration';
 
+import type { RunPlan } from './runPlan';
 import {
   createRun,
   deriveRunState,
@@ -114,6 +115,12 @@ export function correctTime(run: RunState, displaySec: number): RunState {
     addedMs: run.addedMs + Math.max(0, displayMs - durationMs),
     phaseElapsedMs: Math.max(0, durationMs - displayMs),
   });
+}
+
+/** Creates a run that is paused at `displaySec`, or an idle one when that is null or 0. */
+export function openRun(plan: RunPlan, nowMs: number, displaySec: number | null): RunState {
+  const run = createRun(plan, nowMs);
+  return displaySec ? correctTime({ ...run, status: 'paused' }, displaySec) : run;
 }
 
 /** Resets and starts a finished run. */

@@ -18,20 +18,22 @@ import { getRunRoute } from './getRunRoute';
 import { getPanelColors } from './panelColors';
 import { useRun } from './useRun';
 
-/** Shows above the tabs a run that is in progress, or a training run that finished meanwhile. */
+/** Shows above the tabs a run that is in progress, or one that finished meanwhile. */
 export function RunBanner(): ReactElement | null {
   const isFocused = useIsFocused();
-  const hasRunToShow = useRunStore(
-    ({ run }) =>
-      isRunInProgress(run) || (run?.status === 'finished' && run.plan.kind === 'training'),
-  );
+  const hasRunToShow = useRunStore(({ run }) => isRunInProgress(run) || run?.status === 'finished');
   return isFocused && hasRunToShow ? <BannerContent /> : null;
 }
 
+function getStatusWord({ status, phase, plan }: RunState): string {
+  if (status === 'paused') return 'PAUSED';
+  if (plan.kind === 'training') return PHASE_WORDS[phase];
+  return status === 'finished' ? 'TIME' : 'RUNNING';
+}
+
 function getBannerText(run: RunState): string {
-  const word = run.status === 'paused' ? 'PAUSED' : PHASE_WORDS[run.phase];
   const showsRound = run.status !== 'finished' && hasRounds(getCurrentSegment(run).mode);
-  return `${word} · ${showsRound ? `Round ${formatRound(run)}` : run.plan.name}`;
+  return `${getStatusWord(run)} · ${showsRound ? `Round ${formatRound(run)}` : run.plan.name}`;
 }
 
 function BannerContent(): ReactElement {
@@ -43,6 +45,13 @@ function BannerContent(): ReactElement {
     text: getBannerText(run),
     route: getRunRoute(run),
   }));
+  const startControl = { icon: 'play', label: 'Start', onPress: start } as const;
+  const control = {
+    idle: startControl,
+    paused: startControl,
+    running: { icon: 'pause', label: 'Pause', onPress: pause } as const,
+    finished: { icon: 'close', label: 'Close timer', onPress: close } as const,
+  }[status];
 
   return (
     <View style={[commonStyles.contentColumn, styles.margin]}>
@@ -57,33 +66,7 @@ function BannerContent(): ReactElement {
             {text}
           </Text>
         </Touchable>
-        {status === 'running' && (
-          <IconButton
-            icon="pause"
-            label="Pause"
-            color={contentColor}
-            onPress={pause}
-            style={styles.control}
-          />
-        )}
-        {status === 'paused' && (
-          <IconButton
-            icon="play"
-            label="Start"
-            color={contentColor}
-            onPress={start}
-            style={styles.control}
-          />
-        )}
-        {status === 'finished' && (
-          <IconButton
-            icon="close"
-            label="Close timer"
-            color={contentColor}
-            onPress={close}
-            style={styles.control}
-          />
-        )}
+        <IconButton {...control} color={contentColor} style={styles.control} />
       </View>
     </View>
   );
@@ -91,7 +74,9 @@ function BannerContent(): ReactElement {
 
 function BannerTime({ color }: { color: string }): ReactElement {
   const timeSec = useRun((run) =>
-    run.status === 'finished' ? getElapsedSec(run) : getDisplaySec(run),
+    run.status === 'finished' && run.plan.kind === 'training'
+      ? getElapsedSec(run)
+      : getDisplaySec(run),
   );
   return (
     <Text variant="displayMedium" color={color} style={styles.time}>

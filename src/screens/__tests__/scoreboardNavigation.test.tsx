@@ -38,6 +38,18 @@ describe('leaving', () => {
     expect([readScores(), readTimer()]).toEqual(['000-001', '3:40 Running']);
   });
 
+  it.each([
+    [10_000, '3:50RUNNING · Judo match'],
+    [240_000, '0:00TIME · Judo match'],
+  ])('describes the match in the banner after %i ms', async (elapsedMs, expectedText) => {
+    const phone = await startMatch('Judo');
+    await tapEach('Leave scoreboard', 'Keep running');
+
+    await advanceTime(phone, elapsedMs);
+
+    expect(getControl('Return to timer')).toHaveTextContent(expectedText);
+  });
+
   it('keeps the time, but no banner, after Stop timer', async () => {
     await startMatch('Judo', 10_000);
 

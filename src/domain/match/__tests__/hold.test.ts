@@ -6,8 +6,8 @@ import {
   scoreRight,
 } from '../../../../test-support/matches';
 import { getBoard } from '../board';
-import { advanceHold, endHold, moveHold } from '../hold';
-import { getLedScore, isHoldActive } from '../ledScore';
+import { advanceHold, isHoldActive } from '../hold';
+import { getLedScore } from '../ledScore';
 import type { Match } from '../match';
 import { undoEvent } from '../transitions';
 
@@ -16,6 +16,14 @@ function holdLeft(elapsedMs: number, match = playMatch('judo')): Match {
     recordEvents(match, { type: 'hold', side: 'left', elapsedMs: 0, updatedAt: 0 }),
     elapsedMs,
   );
+}
+
+function endHold(match: Match): Match {
+  return recordEvents(match, { type: 'endHold' });
+}
+
+function moveHold(match: Match): Match {
+  return recordEvents(match, { type: 'moveHold' });
 }
 
 describe('a hold', () => {
@@ -107,5 +115,41 @@ describe('a hold', () => {
       hold: null,
       left: { score: 1 },
     });
+  });
+});
+
+describe('Undo', () => {
+  it.each([
+    ['end of hold', endHold],
+    ['hold move', moveHold],
+  ])('names the %s', (expectedDescription, applyAction) => {
+    expect(getBoard(applyAction(holdLeft(12_000))).undoDescription).toBe(expectedDescription);
+  });
+
+  it('returns a hold that ended without a score, and keeps the earlier score', () => {
+    const match = undoEvent(endHold(holdLeft(4000, playMatch('judo', scoreRight('yuko')))));
+
+    expect(getBoard(match)).toMatchObject({
+      hold: { side: 'left', elapsedSec: 4 },
+      right: { score: 1 },
+    });
+  });
+
+  it('returns a moved hold to its first holder with the time since the move', () => {
+    const match = undoEvent(advanceHold(moveHold(holdLeft(12_000)), 14_000));
+
+    expect(getBoard(match).hold).toEqual({ side: 'left', elapsedSec: 14, isRunning: true });
+  });
+
+  it('leaves no move behind when it takes back the win of a moved hold', () => {
+    expect(undoEvent(advanceHold(moveHold(holdLeft(3000)), 20_000)).events).toEqual([]);
+  });
+
+  it('leaves the score of a moved hold with its last holder once it cannot reach it', () => {
+    const swaps = Array.from({ length: 98 }, () => ({ type: 'swap' as const }));
+
+    const match = recordEvents(endHold(moveHold(holdLeft(7000))), swaps);
+
+    expect(getLedScore(match)).toMatchObject({ left: 0, right: 1 });
   });
 });

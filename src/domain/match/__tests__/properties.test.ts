@@ -24,6 +24,7 @@ function createEventArbitrary(ruleSet: RuleSet): fc.Arbitrary<MatchEvent> {
       elapsedMs: fc.nat(19_999),
       updatedAt: fc.constant(null),
     }),
+    fc.record({ type: fc.constantFrom('moveHold', 'endHold') }),
     fc.record({ type: fc.constant('senshu'), side: fc.option(side) }),
     fc.record({ type: fc.constant('declareWinner'), side }),
     fc.record({ type: fc.constantFrom('swap', 'reset', 'goldenScore') }),
@@ -47,6 +48,20 @@ function buildMatch(
 function mirrorEvent(event: MatchEvent): MatchEvent {
   return 'side' in event && event.side ? { ...event, side: getOpposite(event.side) } : event;
 }
+
+it('has the same hold and scores after Move hold or End hold and Undo', () => {
+  const events = fc.array(createEventArbitrary('judo'), { maxLength: 3 });
+  const type = fc.constantFrom('moveHold', 'endHold');
+  fc.assert(
+    fc.property(side, fc.nat(19_999), events, type, (side, elapsedMs, events, type) => {
+      const match = playMatch('judo', { type: 'hold', side, elapsedMs, updatedAt: null }, events);
+      fc.pre(canRecordEvent(match, { type }));
+
+      expect(getBoard(undoEvent(recordEvents(match, { type })))).toEqual(getBoard(match));
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
 
 describe.each(RULE_SETS)('any %s match', (ruleSet) => {
   const event = createEventArbitrary(ruleSet);
