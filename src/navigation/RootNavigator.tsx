@@ -8,6 +8,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState, type ReactElement } from 'react';
 
+import type { FocusedView } from '../domain/focusedView';
 import type { RunState } from '../domain/run/runState';
 import { useServices, useStores } from '../features/app/appContext';
 import { getRunRoute } from '../features/run/getRunRoute';
@@ -18,7 +19,6 @@ import { ScoreboardScreen } from '../screens/ScoreboardScreen';
 import { TemplatePreviewScreen } from '../screens/TemplatePreviewScreen';
 import { TemplatesScreen } from '../screens/TemplatesScreen';
 import { TimeOfDayScreen } from '../screens/TimeOfDayScreen';
-import type { FocusedView } from '../stores/viewStore';
 import { colors } from '../theme/tokens';
 import { OverlayProvider } from '../ui/overlays';
 import { useWindowLayout } from '../ui/useWindowLayout';

@@ -2,8 +2,6 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { FocusedView } from '../domain/focusedView';
 
-export type { FocusedView };
-
 export interface ViewState {
   focusedView: FocusedView;
 }

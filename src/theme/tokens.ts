@@ -59,4 +59,9 @@ export const typography = {
   displayLarge: { fontFamily: fontFamilies.display, fontSize: 40 },
 } as const;
 
-export const motion = { shortMs: 180, doubleTapMs: 350 } as const;
+export const motion = {
+  shortMs: 180,
+  doubleTapMs: 350,
+  /** A tap meant for a control that the timer has just replaced can arrive this much later. */
+  lateTapMs: 1000,
+} as const;

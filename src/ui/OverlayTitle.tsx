@@ -8,7 +8,13 @@ import { Text } from './Text';
 const FOCUS_DELAY_MS = 2 * motion.shortMs;
 
 /** The heading of a sheet or a dialog. It takes the screen reader's focus once it has appeared. */
-export function OverlayTitle({ title }: { title: string }): ReactElement {
+export function OverlayTitle({
+  title,
+  isCompact,
+}: {
+  title: string;
+  isCompact?: boolean;
+}): ReactElement {
   const titleRef = useRef<NativeText>(null);
 
   useEffect(() => {
@@ -19,7 +25,7 @@ export function OverlayTitle({ title }: { title: string }): ReactElement {
   }, []);
 
   return (
-    <Text isCompact ref={titleRef} role="heading" variant="title">
+    <Text isCompact={isCompact} ref={titleRef} role="heading" variant="title">
       {title}
     </Text>
   );

@@ -131,7 +131,7 @@ function SheetHeader({ title, onClose }: { title: string; onClose: () => void })
     <View style={styles.header}>
       <View style={styles.handle} />
       <View style={commonStyles.spacedRow}>
-        <OverlayTitle title={title} />
+        <OverlayTitle isCompact title={title} />
         <IconButton icon="close" label="Close" color={colors.secondaryText} onPress={onClose} />
       </View>
     </View>

@@ -6,7 +6,7 @@ import { formatDuration } from '../../domain/duration';
 import { formatRound, formatSegmentPosition, PHASE_WORDS } from '../../domain/run/runLabels';
 import { getCurrentPhase } from '../../domain/run/runState';
 import { getElapsedSec } from '../../domain/run/runTimes';
-import { colors, radii, spacing } from '../../theme/tokens';
+import { colors, motion, radii, spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
 import { commonStyles } from '../../ui/commonStyles';
 import { FittedText, getFittedAspectRatio } from '../../ui/FittedText';
@@ -20,9 +20,6 @@ import { UndoSnackbar } from '../app/UndoSnackbar';
 
 import { RunDigits } from './RunDigits';
 import { useRun } from './useRun';
-
-/** The buttons replace the run's controls, so a tap meant for those can arrive this much later. */
-const LATE_TAP_MS = 1000;
 
 const WORD_ASPECT_RATIO = getFittedAspectRatio(PHASE_WORDS.done);
 
@@ -62,7 +59,7 @@ export function DoneView(): ReactElement {
           onPress={() => navigation.goBack()}
           style={styles.action}
         />
-        <TouchGuard durationMs={LATE_TAP_MS} />
+        <TouchGuard durationMs={motion.lateTapMs} />
       </View>
     </View>
   );
@@ -94,10 +91,21 @@ function Statistic({
 }: Record<'label' | 'value' | 'testID', string>): ReactElement {
   return (
     <View accessible style={[commonStyles.card, styles.statistic]}>
-      <Text isCompact variant="overline" color={colors.secondaryText} numberOfLines={1}>
+      <Text
+        allowFontScaling={false}
+        variant="overline"
+        color={colors.secondaryText}
+        numberOfLines={1}
+      >
         {label}
       </Text>
-      <Text testID={testID} variant="displayMedium" numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        allowFontScaling={false}
+        testID={testID}
+        variant="displayMedium"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {value}
       </Text>
     </View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { radii, sizes, spacing } from '../../theme/tokens';
+import { motion, radii, sizes, spacing } from '../../theme/tokens';
 import { Button, type ButtonProps } from '../../ui/Button';
 import { TouchGuard } from '../../ui/TouchGuard';
 import { useWindowLayout } from '../../ui/useWindowLayout';
@@ -10,9 +10,6 @@ import { useConfirmReplaceRun } from '../run/useConfirmReplaceRun';
 
 import { useMatchTimer } from './useMatchTimer';
 import { useTimeSheets } from './useTimeSheets';
-
-/** Pause becomes Start at 0:00, and a tap meant for Pause can arrive this much later. */
-const LATE_TAP_MS = 1000;
 
 /** Starts and pauses the timer, or adds one to a Points match. */
 export function TimerButton({ style }: { style: StyleProp<ViewStyle> }): ReactElement {
@@ -51,7 +48,7 @@ export function TimerButton({ style }: { style: StyleProp<ViewStyle> }): ReactEl
         style={styles.button}
         {...getControlProps()}
       />
-      {hasEnded && <TouchGuard durationMs={LATE_TAP_MS} />}
+      {hasEnded && <TouchGuard durationMs={motion.lateTapMs} />}
     </View>
   );
 }
