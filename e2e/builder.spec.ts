@@ -2,7 +2,7 @@ import { expect, test, type Page } from '@playwright/test';
 
 import { createSampleLibrary, generateLibrary } from '../dev/sampleLibrary';
 
-import { getControl, openApp, skipTime, tap } from './support/app';
+import { getControl, openApp, skipTime, tapControl } from './support/app';
 import { addSegment, editWorkout, openAppWith, openNewWorkout, typeText } from './support/builder';
 
 function expectSegmentNames(page: Page, names: string[]): Promise<void> {
@@ -17,7 +17,7 @@ test('builds a workout and runs it to the end', async ({ page }) => {
   await addSegment(page, 'Countdown');
   await expect(page.getByTestId('total-duration')).toHaveText('2:00');
 
-  await tap(page, 'Run');
+  await tapControl(page, 'Run');
   await expect(page.getByTestId('run-segment')).toContainText('1/2');
   await skipTime(page, 60_000);
   await expect(page.getByTestId('run-segment')).toContainText('2/2');
@@ -38,7 +38,7 @@ test('reorders segments with the drag handle and saves the order', async ({ page
   await page.mouse.move(target.x + target.width / 2, target.y + target.height / 2, { steps: 30 });
   await page.mouse.up();
   await expectSegmentNames(page, ['Uchikomi', 'Randori', 'Warm-up', 'Cool-down']);
-  await tap(page, 'Save');
+  await tapControl(page, 'Save');
   await page.reload();
   await editWorkout(page, 'Tuesday Judo');
 
@@ -52,7 +52,7 @@ test('scrolls the name and its error into view when Save is refused', async ({ p
   await getControl(page, 'Edit Segment 10').scrollIntoViewIfNeeded();
   await expect(page.getByRole('textbox', { name: 'Name' })).not.toBeInViewport();
 
-  await tap(page, 'Save');
+  await tapControl(page, 'Save');
 
   await expect(page.getByText('Enter a name.')).toBeInViewport();
 });
@@ -61,14 +61,14 @@ test('scrolls the label and its error into view when Add is refused', async ({ p
   await page.setViewportSize({ width: 320, height: 568 });
   await openApp(page);
   await openNewWorkout(page);
-  await tap(page, 'Add segment');
-  await tap(page, 'Randori');
+  await tapControl(page, 'Add segment');
+  await tapControl(page, 'Randori');
   await typeText(page, 'Label', 'x'.repeat(41));
   await getControl(page, 'Work').hover();
   await page.mouse.wheel(0, 400);
   await expect(page.getByRole('textbox', { name: 'Label' })).not.toBeInViewport();
 
-  await tap(page, 'Add');
+  await tapControl(page, 'Add');
 
   await expect(page.getByText('Use 40 characters or fewer. This has 41.')).toBeInViewport();
 });
@@ -77,10 +77,10 @@ test('shows the segment that Mode Setup adds to a workout longer than the screen
   page,
 }) => {
   await openAppWith(page, generateLibrary(1, 30));
-  await tap(page, 'Tabata');
+  await tapControl(page, 'Tabata');
 
-  await tap(page, 'Add to workout');
-  await tap(page, 'Workout 1');
+  await tapControl(page, 'Add to workout');
+  await tapControl(page, 'Workout 1');
 
   await expect(getControl(page, 'Edit Tabata')).toBeInViewport();
 });

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { getControl, openApp, startMode, tap } from './support/app';
+import { getControl, openApp, startMode, tapControl } from './support/app';
 import {
   connectClock,
   expectClockStatus,
@@ -16,7 +16,7 @@ test('acceptance check 11: the clock receives a PAUSE frame within 2 s', async (
   await startMode(page, 'Randori');
   await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
 
-  await tap(page, 'Pause');
+  await tapControl(page, 'Pause');
   await page.clock.runFor(1999);
 
   await expect(page.getByTestId('fake-clock-frames')).toContainText('PAUSE P 0 W 1');
@@ -40,7 +40,7 @@ test('the fake clock shows the time of the paused phone', async ({ page }) => {
   await startMode(page, 'Randori');
   await page.clock.fastForward(20_000);
 
-  await tap(page, 'Pause');
+  await tapControl(page, 'Pause');
 
   const phoneTime = await page.getByTestId('run-time').innerText();
   await expect(page.getByTestId('fake-clock-display')).toHaveText(phoneTime);
@@ -48,7 +48,7 @@ test('the fake clock shows the time of the paused phone', async ({ page }) => {
 
 test('dragging the slider sets the brightness of the clock', async ({ page }) => {
   await openApp(page, { device: REMEMBERED_CLOCK });
-  await tap(page, 'Device', 'tab');
+  await tapControl(page, 'Device', 'tab');
   const slider = page.getByTestId('brightness-slider');
 
   await slider.dragTo(slider, { targetPosition: { x: 2, y: 42 } });
@@ -59,7 +59,7 @@ test('dragging the slider sets the brightness of the clock', async ({ page }) =>
 test('the app keeps its state when the panel appears', async ({ page }) => {
   await page.setViewportSize({ width: 1180, height: 820 });
   await openApp(page);
-  await tap(page, 'Tabata');
+  await tapControl(page, 'Tabata');
   await expect(page.getByTestId('fake-clock-power')).toBeHidden();
 
   await page.setViewportSize(WIDE_WINDOW);
@@ -71,8 +71,8 @@ test('the app keeps its state when the panel appears', async ({ page }) => {
 test('"Load sample library" restarts the app with the sample workouts', async ({ page }) => {
   await openApp(page);
 
-  await Promise.all([page.waitForEvent('load'), tap(page, 'Load sample library')]);
-  await tap(page, 'Library', 'tab');
+  await Promise.all([page.waitForEvent('load'), tapControl(page, 'Load sample library')]);
+  await tapControl(page, 'Library', 'tab');
 
   await expect(page.getByText('Open mat')).toBeVisible();
 });
@@ -90,7 +90,7 @@ test('a run resumes without an error when the browser blocks its audio', async (
   });
 
   await page.reload();
-  await tap(page, 'Pause');
+  await tapControl(page, 'Pause');
 
   expect(errors).toEqual([]);
 });

@@ -1,12 +1,12 @@
 import { expect, test } from '@playwright/test';
 
-import { getControl, openApp, startMode, tap } from './support/app';
+import { getControl, openApp, startMode, tapControl } from './support/app';
 import { doubleTapControl } from './support/doubleTap';
 
 test.beforeEach(({ page }) => openApp(page));
 
 test('a double tap on Start leaves the timer running', async ({ page }) => {
-  await tap(page, 'Randori');
+  await tapControl(page, 'Randori');
 
   await doubleTapControl(page, 'Start');
 
@@ -14,8 +14,8 @@ test('a double tap on Start leaves the timer running', async ({ page }) => {
 });
 
 test('a double tap on Set time does not start the timer', async ({ page }) => {
-  await tap(page, 'Countdown');
-  await tap(page, 'Duration');
+  await tapControl(page, 'Countdown');
+  await tapControl(page, 'Duration');
 
   await doubleTapControl(page, 'Set time');
 
@@ -31,12 +31,12 @@ test("a double tap on Finish keeps the stopwatch's result", async ({ page }) => 
 });
 
 test('a double tap removes one station', async ({ page }) => {
-  await tap(page, 'Tabata');
-  await tap(page, 'Sets and stations');
+  await tapControl(page, 'Tabata');
+  await tapControl(page, 'Sets and stations');
   for (const name of ['Squats', 'Rows', 'Plank']) {
-    await tap(page, 'Add station');
+    await tapControl(page, 'Add station');
     await page.getByRole('textbox', { name: 'Name' }).fill(name);
-    await tap(page, 'Save');
+    await tapControl(page, 'Save');
   }
 
   await doubleTapControl(page, 'Remove Squats');

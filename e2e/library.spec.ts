@@ -4,14 +4,14 @@ import { readFile } from 'node:fs/promises';
 import { createSampleLibrary, generateLibrary } from '../dev/sampleLibrary';
 import { serializeLibraryFile } from '../src/storage/libraryFile';
 
-import { getControl, tap } from './support/app';
+import { getControl, tapControl } from './support/app';
 import { openLibrary, pickImportFile, swipeRow } from './support/library';
 
 test('a swipe reveals the actions that delete a workout', async ({ page }) => {
   await openLibrary(page, createSampleLibrary());
 
   await swipeRow(page, 'Open mat');
-  await tap(page, 'Delete');
+  await tapControl(page, 'Delete');
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
 
   await expect(getControl(page, 'Conditioning')).toBeVisible();
@@ -53,22 +53,22 @@ test('a file of 1,000 workouts imports from its preview', async ({ page }) => {
   await openLibrary(page, { workouts: [], exercises: [] });
 
   await pickImportFile(page, serializeLibraryFile(generateLibrary(1000, 1)).value ?? '');
-  await tap(page, 'Import');
+  await tapControl(page, 'Import');
 
   await expect(page.getByText('Imported 1000 workouts')).toBeVisible();
 });
 
 test('an exported library imports into a fresh install', async ({ page, browser }) => {
   await openLibrary(page, createSampleLibrary());
-  await tap(page, 'Library options');
+  await tapControl(page, 'Library options');
   const download = page.waitForEvent('download');
-  await tap(page, 'Export library');
+  await tapControl(page, 'Export library');
   const exportedText = await readFile(await (await download).path(), 'utf8');
 
   const freshPage = await browser.newPage();
   await openLibrary(freshPage, { workouts: [], exercises: [] });
   await pickImportFile(freshPage, exportedText);
-  await tap(freshPage, 'Import');
+  await tapControl(freshPage, 'Import');
 
   await expect(freshPage.getByText('Imported 4 workouts and 3 exercises')).toBeVisible();
   await expect(getControl(freshPage, 'Tuesday Judo, 53:00 · 4 segments')).toBeVisible();

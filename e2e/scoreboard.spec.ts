@@ -1,26 +1,26 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { getControl, openApp, skipTime, tap } from './support/app';
+import { getControl, openApp, skipTime, tapControl } from './support/app';
 import { doubleTapControl, freezeAtControl } from './support/doubleTap';
 
 async function startJudoMatch(page: Page): Promise<void> {
   await openApp(page);
-  await tap(page, 'Scoreboard');
-  await tap(page, 'Judo', 'tab');
-  await tap(page, 'Start');
+  await tapControl(page, 'Scoreboard');
+  await tapControl(page, 'Judo', 'tab');
+  await tapControl(page, 'Start');
 }
 
 test('a judo match that is level at time is won in golden score', async ({ page }) => {
   await startJudoMatch(page);
-  await tap(page, 'Yuko for White');
-  await tap(page, 'Yuko for Blue');
-  await tap(page, 'Shido for White');
+  await tapControl(page, 'Yuko for White');
+  await tapControl(page, 'Yuko for Blue');
+  await tapControl(page, 'Shido for White');
 
   await skipTime(page, 240_000);
   await expect(page.getByTestId('match-timer-status')).toHaveText('Level at time');
-  await tap(page, 'Start golden score');
+  await tapControl(page, 'Start golden score');
   await expect(page.getByTestId('match-timer-status')).toHaveText('Golden score');
-  await tap(page, 'Waza-ari for White');
+  await tapControl(page, 'Waza-ari for White');
 
   await expect(page.getByTestId('score-left')).toHaveText('011');
   await expect(page.getByTestId('match-result')).toHaveText('White winsWaza-ari in golden score');
@@ -40,7 +40,7 @@ for (const [name, expectedUndoName] of [
 ] as const) {
   test(`a double tap on ${name} counts once`, async ({ page }) => {
     await startJudoMatch(page);
-    await tap(page, 'Hold for White');
+    await tapControl(page, 'Hold for White');
 
     await doubleTapControl(page, name);
 
@@ -71,10 +71,10 @@ for (const [width, height] of [
     const controlNames = ['Ippon for White', 'Shido for Blue', /^(Start|Pause)$/, 'More controls'];
     const listBoxes = () =>
       Promise.all(controlNames.map((name) => getControl(page, name).boundingBox()));
-    await tap(page, 'Yuko for Blue');
+    await tapControl(page, 'Yuko for Blue');
     const initialBoxes = await listBoxes();
 
-    await tap(page, 'Hold for White');
+    await tapControl(page, 'Hold for White');
     expect(await listBoxes()).toEqual(initialBoxes);
     await skipTime(page, 20_000);
     await expect(page.getByTestId('match-result')).toBeVisible();

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { getControl, openApp, skipTime, startMode, tap } from './support/app';
+import { getControl, openApp, skipTime, startMode, tapControl } from './support/app';
 
 test("a full Randori class runs to its end and requests only the app's own files", async ({
   page,
@@ -47,7 +47,7 @@ test('the real audio output plays the opening bell and the finish', async ({ pag
 
 test('holding + repeats the step', async ({ page }) => {
   await openApp(page);
-  await tap(page, 'Tabata');
+  await tapControl(page, 'Tabata');
 
   await getControl(page, 'Increase rounds').hover();
   await page.mouse.down();
@@ -60,7 +60,7 @@ test('holding + repeats the step', async ({ page }) => {
 test('a long press releases the lock', async ({ page }) => {
   await openApp(page);
   await startMode(page, 'Randori');
-  await tap(page, 'Lock controls');
+  await tapControl(page, 'Lock controls');
 
   await getControl(page, 'Unlock controls').hover();
   await page.mouse.down();
@@ -70,8 +70,8 @@ test('a long press releases the lock', async ({ page }) => {
 
 test('dragging a sheet down closes it', async ({ page }) => {
   await openApp(page);
-  await tap(page, 'Countdown');
-  await tap(page, 'Duration');
+  await tapControl(page, 'Countdown');
+  await tapControl(page, 'Duration');
   await page.getByRole('heading', { name: 'Duration' }).hover();
 
   await page.mouse.down();

@@ -18,7 +18,7 @@ beforeEach(() => {
 });
 
 /** Lets promises, and the timers of React Native and its UI libraries, run. App time stands still. */
-export async function settle(): Promise<void> {
+export async function flushUpdates(): Promise<void> {
   await act(async () => {
     await flushPromises();
     await jest.runOnlyPendingTimersAsync();
@@ -27,13 +27,13 @@ export async function settle(): Promise<void> {
 
 export async function launchApp(phone = createFakePhone()): Promise<FakePhone> {
   render(<App services={startProcess(phone)} />);
-  await settle();
-  await settle();
+  await flushUpdates();
+  await flushUpdates();
   return phone;
 }
 
 export async function killApp(phone: FakePhone): Promise<void> {
-  await settle();
+  await flushUpdates();
   screen.unmount();
   killProcess(phone);
 }
@@ -50,14 +50,14 @@ export async function advanceTime(phone: FakePhone, durationMs: number): Promise
 /** Stops JS timers too, as Android does. */
 export async function moveToBackground(phone: FakePhone): Promise<void> {
   act(() => phone.appLifecycle.setActive(false));
-  await settle();
+  await flushUpdates();
   phone.time.areJsTimersStopped = true;
 }
 
 export async function moveToForeground(phone: FakePhone): Promise<void> {
   Object.assign(phone.time, { isAsleep: false, areJsTimersStopped: false });
   act(() => phone.appLifecycle.setActive(true));
-  await settle();
+  await flushUpdates();
 }
 
 type Role = 'button' | 'tab' | 'switch';
@@ -76,21 +76,21 @@ export function queryControl(name: string | RegExp, role: Role = 'button') {
   return screen.queryByRole(role, { name: toNamePattern(name) });
 }
 
-export async function tap(name: string | RegExp, role: Role = 'button'): Promise<void> {
+export async function tapControl(name: string | RegExp, role: Role = 'button'): Promise<void> {
   fireEvent.press(getControl(name, role));
-  await settle();
+  await flushUpdates();
 }
 
 export async function typeText(label: string, text: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText(label), text);
-  await settle();
+  await flushUpdates();
 }
 
 /** Taps `digits` on the open keypad and confirms. */
 export async function enterDigits(digits: string): Promise<void> {
   for (const digit of digits) fireEvent.press(screen.getByTestId(`keypad-${digit}`));
   fireEvent.press(screen.getByTestId('keypad-confirm'));
-  await settle();
+  await flushUpdates();
 }
 
 /** Enters keypad digits by field, such as `{ work: '430', rounds: '3' }`. */
@@ -103,9 +103,9 @@ export async function setFields(digitsByField: Record<string, string>): Promise<
 
 /** Opens a mode from Home, enters its fields and taps Start. */
 export async function startMode(modeName: string, digitsByField = {}): Promise<void> {
-  await tap(modeName);
+  await tapControl(modeName);
   await setFields(digitsByField);
-  await tap('Start');
+  await tapControl('Start');
 }
 
 /** Returns the text of the visible element with `testID`. */

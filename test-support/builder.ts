@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native';
 import { createSampleLibrary } from '../dev/sampleLibrary';
 import type { Library, LibraryItem } from '../src/domain/library/libraryItem';
 
-import { launchApp, setFields, tap } from './app';
+import { launchApp, setFields, tapControl } from './app';
 import type { FakePhone } from './fakePhone';
 import { chooseItemAction, createPhoneWith } from './library';
 
@@ -13,12 +13,12 @@ export async function launchAppWith(library: Library): Promise<FakePhone> {
 }
 
 export async function openNewWorkout(): Promise<void> {
-  await tap('Library', 'tab');
-  await tap(/^(Create|New workout)$/);
+  await tapControl('Library', 'tab');
+  await tapControl(/^(Create|New workout)$/);
 }
 
 export async function chooseWorkoutAction(workoutName: string, action: string): Promise<void> {
-  await tap('Library', 'tab');
+  await tapControl('Library', 'tab');
   await chooseItemAction(workoutName, action);
 }
 
@@ -30,15 +30,15 @@ export async function openSampleWorkout(): Promise<FakePhone> {
 }
 
 export async function addSegment(modeName: string, digitsByField = {}): Promise<void> {
-  await tap('Add segment');
-  await tap(modeName);
+  await tapControl('Add segment');
+  await tapControl(modeName);
   await setFields(digitsByField);
-  await tap('Add');
+  await tapControl('Add');
 }
 
 export async function chooseSegmentAction(segmentName: string, action: string): Promise<void> {
-  await tap(`Options for ${segmentName}`);
-  await tap(action);
+  await tapControl(`Options for ${segmentName}`);
+  await tapControl(action);
 }
 
 export function readSegmentNames(): string[] {

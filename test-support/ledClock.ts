@@ -4,7 +4,7 @@ import { act } from '@testing-library/react-native';
 import { FAKE_CLOCK } from '../dev/fakeClock/fakeClockLink';
 import type { FakeSwitches } from '../dev/fakeClock/fakeSwitches';
 
-import { advanceTime, launchApp, settle, tap } from './app';
+import { advanceTime, flushUpdates, launchApp, tapControl } from './app';
 import { createFakePhone, type FakePhone } from './fakePhone';
 
 export async function setClockSwitches(
@@ -12,7 +12,7 @@ export async function setClockSwitches(
   changes: Partial<FakeSwitches>,
 ): Promise<void> {
   act(() => phone.clockLink.setSwitches(changes));
-  await settle();
+  await flushUpdates();
 }
 
 /** Returns the frames written since the last call, without their sequence numbers. */
@@ -27,8 +27,8 @@ export async function launchAndScan(
 ): Promise<FakePhone> {
   phone.clockLink.setSwitches(switches);
   await launchApp(phone);
-  await tap('Device', 'tab');
-  await tap('Scan for clocks');
+  await tapControl('Device', 'tab');
+  await tapControl('Scan for clocks');
   await advanceTime(phone, 3000);
   return phone;
 }
@@ -39,9 +39,9 @@ export async function launchConnectedApp(
   phone = createFakePhone(),
 ): Promise<FakePhone> {
   await launchAndScan({}, phone);
-  await tap(FAKE_CLOCK.name);
+  await tapControl(FAKE_CLOCK.name);
   await advanceTime(phone, 1000);
-  await tap(tabName, 'tab');
+  await tapControl(tabName, 'tab');
   takeCommands(phone);
   return phone;
 }

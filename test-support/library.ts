@@ -4,7 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createSampleLibrary } from '../dev/sampleLibrary';
 import type { Library } from '../src/domain/library/libraryItem';
 
-import { getControl, launchApp, settle, tap } from './app';
+import { flushUpdates, getControl, launchApp, tapControl } from './app';
 import { createStoreWith } from './createLibraryFixture';
 import { createFakePhone, type FakePhone } from './fakePhone';
 
@@ -17,15 +17,15 @@ export async function createPhoneWith(library: Library): Promise<FakePhone> {
 /** Launches the app with `library` in storage, and opens the Library tab. */
 export async function openLibrary(library = createSampleLibrary()): Promise<FakePhone> {
   const phone = await launchApp(await createPhoneWith(library));
-  await tap('Library', 'tab');
+  await tapControl('Library', 'tab');
   return phone;
 }
 
 /** Long-presses the row of `itemName` and taps `actionLabel` in its menu. */
 export async function chooseItemAction(itemName: string, actionLabel: string): Promise<void> {
   fireEvent(getControl(itemName), 'longPress');
-  await settle();
-  await tap(actionLabel);
+  await flushUpdates();
+  await tapControl(actionLabel);
 }
 
 /** Returns the accessible name of each mounted row or favourite on the visible screen. */

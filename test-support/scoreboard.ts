@@ -3,14 +3,14 @@ import { screen } from '@testing-library/react-native';
 
 import { serializeRecord } from '../src/storage/recordFormat';
 
-import { advanceTime, launchApp, readText, tap } from './app';
+import { advanceTime, launchApp, readText, tapControl } from './app';
 import { createFakePhone, type FakePhone } from './fakePhone';
 import { REMEMBERED_CLOCK } from './rememberedClock';
 
 type RuleSetName = 'Points' | 'Judo' | 'BJJ' | 'Karate';
 
 export async function tapEach(...names: string[]): Promise<void> {
-  for (const name of names) await tap(name);
+  for (const name of names) await tapControl(name);
 }
 
 export async function openScoreboard(
@@ -18,8 +18,8 @@ export async function openScoreboard(
   phone = createFakePhone(),
 ): Promise<FakePhone> {
   await launchApp(phone);
-  await tap('Scoreboard');
-  if (ruleSetName !== 'Points') await tap(ruleSetName, 'tab');
+  await tapControl('Scoreboard');
+  if (ruleSetName !== 'Points') await tapControl(ruleSetName, 'tab');
   return phone;
 }
 
@@ -35,7 +35,7 @@ export async function openConnectedScoreboard(ruleSetName?: RuleSetName): Promis
 /** Starts the timer of a match in a sport, and lets `elapsedMs` pass. */
 export async function startMatch(ruleSetName: RuleSetName, elapsedMs = 0): Promise<FakePhone> {
   const phone = await openScoreboard(ruleSetName);
-  await tap('Start');
+  await tapControl('Start');
   await advanceTime(phone, elapsedMs);
   return phone;
 }

@@ -31,7 +31,11 @@ export function getControl(page: Page, name: string | RegExp, role: Role = 'butt
   return page.getByRole(role, { name: pattern });
 }
 
-export async function tap(page: Page, name: string | RegExp, role: Role = 'button'): Promise<void> {
+export async function tapControl(
+  page: Page,
+  name: string | RegExp,
+  role: Role = 'button',
+): Promise<void> {
   await getControl(page, name, role).click();
 }
 
@@ -50,9 +54,9 @@ export async function setFields(page: Page, digitsByField: Record<string, string
 
 /** Opens a mode from Home, enters its fields and taps Start. */
 export async function startMode(page: Page, modeName: string, digitsByField = {}): Promise<void> {
-  await tap(page, modeName);
+  await tapControl(page, modeName);
   await setFields(page, digitsByField);
-  await tap(page, 'Start');
+  await tapControl(page, 'Start');
 }
 
 /** Jumps ahead. Time also passes at its normal speed. */

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Library } from '../../src/domain/library/libraryItem';
 
-import { openApp, setFields, tap } from './app';
+import { openApp, setFields, tapControl } from './app';
 import { getLibraryRecords } from './library';
 
 export async function openAppWith(page: Page, library: Library): Promise<void> {
@@ -10,14 +10,14 @@ export async function openAppWith(page: Page, library: Library): Promise<void> {
 }
 
 export async function openNewWorkout(page: Page): Promise<void> {
-  await tap(page, 'Library', 'tab');
-  await tap(page, /^(Create|New workout)$/);
+  await tapControl(page, 'Library', 'tab');
+  await tapControl(page, /^(Create|New workout)$/);
 }
 
 export async function editWorkout(page: Page, name: string): Promise<void> {
-  await tap(page, 'Library', 'tab');
+  await tapControl(page, 'Library', 'tab');
   await page.getByText(name).filter({ visible: true }).last().click({ delay: 700 });
-  await tap(page, 'Edit');
+  await tapControl(page, 'Edit');
 }
 
 export async function typeText(page: Page, label: string, text: string): Promise<void> {
@@ -25,8 +25,8 @@ export async function typeText(page: Page, label: string, text: string): Promise
 }
 
 export async function addSegment(page: Page, modeName: string, digitsByField = {}): Promise<void> {
-  await tap(page, 'Add segment');
-  await tap(page, modeName);
+  await tapControl(page, 'Add segment');
+  await tapControl(page, modeName);
   await setFields(page, digitsByField);
-  await tap(page, 'Add');
+  await tapControl(page, 'Add');
 }

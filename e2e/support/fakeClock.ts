@@ -4,7 +4,7 @@ import { expect, type Page } from '@playwright/test';
 import { FAKE_CLOCK } from '../../dev/fakeClock/fakeClockLink';
 import type { Device } from '../../src/storage/deviceRecord';
 
-import { tap } from './app';
+import { tapControl } from './app';
 
 /** Shows the dev panel beside a phone-sized app. */
 export const WIDE_WINDOW = { width: 1280, height: 844 };
@@ -27,7 +27,7 @@ export async function tapInPanel(
 ): Promise<void> {
   const previousSize = page.viewportSize() ?? WIDE_WINDOW;
   await page.setViewportSize(WIDE_WINDOW);
-  await tap(page, name, role);
+  await tapControl(page, name, role);
   await page.setViewportSize(previousSize);
 }
 
@@ -39,11 +39,11 @@ export async function expectClockStatus(page: Page, status: string): Promise<voi
 
 /** Scans from the Device tab, connects to the fake clock and returns to Home. */
 export async function connectClock(page: Page): Promise<void> {
-  await tap(page, 'Device', 'tab');
-  await tap(page, 'Scan for clocks');
-  await tap(page, FAKE_CLOCK.name);
+  await tapControl(page, 'Device', 'tab');
+  await tapControl(page, 'Scan for clocks');
+  await tapControl(page, FAKE_CLOCK.name);
   await expectClockStatus(page, 'Connected');
-  await tap(page, 'Home', 'tab');
+  await tapControl(page, 'Home', 'tab');
 }
 
 /**

@@ -4,7 +4,7 @@ import { expect, type Page } from '@playwright/test';
 import type { Library } from '../../src/domain/library/libraryItem';
 import { getItemKey } from '../../src/storage/libraryRecords';
 
-import { getControl, openApp, tap } from './app';
+import { getControl, openApp, tapControl } from './app';
 
 /** Returns the records of `library` by storage key, as `openApp` takes them. */
 export function getLibraryRecords({ workouts, exercises }: Library): Record<string, unknown> {
@@ -13,7 +13,7 @@ export function getLibraryRecords({ workouts, exercises }: Library): Record<stri
 
 export async function openLibrary(page: Page, library: Library): Promise<void> {
   await openApp(page, getLibraryRecords(library));
-  await tap(page, 'Library', 'tab');
+  await tapControl(page, 'Library', 'tab');
 }
 
 /** Drags the row of `itemName` to the left, far enough to open it. */
@@ -30,9 +30,9 @@ export async function swipeRow(page: Page, itemName: string): Promise<void> {
 
 /** Picks a file that contains `text` in the import's file chooser. */
 export async function pickImportFile(page: Page, text: string): Promise<void> {
-  await tap(page, 'Library options');
+  await tapControl(page, 'Library options');
   const fileChooser = page.waitForEvent('filechooser');
-  await tap(page, 'Import from a file');
+  await tapControl(page, 'Import from a file');
   const file = { name: 'library.json', mimeType: 'application/json', buffer: Buffer.from(text) };
   await (await fileChooser).setFiles(file);
 }

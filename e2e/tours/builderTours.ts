@@ -5,7 +5,7 @@ import {
   generateLibrary,
 } from '../../dev/sampleLibrary';
 import { createRounds, createStopwatch } from '../../test-support/segments';
-import { openApp, startMode, tap } from '../support/app';
+import { openApp, startMode, tapControl } from '../support/app';
 import { editWorkout, openAppWith, openNewWorkout, typeText } from '../support/builder';
 
 import type { Tour } from './tour';
@@ -17,37 +17,37 @@ export const BUILDER_TOURS: Record<string, Tour> = {
     await openApp(page);
     await openNewWorkout(page);
     await inspectState('builder-empty');
-    await tap(page, 'Save');
+    await tapControl(page, 'Save');
     await inspectState('builder-errors');
-    await tap(page, 'Add segment');
+    await tapControl(page, 'Add segment');
     await inspectState('builder-add-without-exercises');
-    await tap(page, 'Randori');
+    await tapControl(page, 'Randori');
     await inspectState('builder-segment');
     await typeText(page, 'Label', `${LONG_NAME}!`);
-    await tap(page, 'Add');
+    await tapControl(page, 'Add');
     await inspectState('builder-segment-error');
   },
 
   async builderEdit(page, inspectState) {
     await openAppWith(page, createSampleLibrary());
     await startMode(page, 'Countdown', { duration: '3000' });
-    await tap(page, 'Leave timer');
-    await tap(page, 'Keep running');
+    await tapControl(page, 'Leave timer');
+    await tapControl(page, 'Keep running');
     await editWorkout(page, 'Tuesday Judo');
     await inspectState('builder-edit');
-    await tap(page, 'Options for Warm-up');
+    await tapControl(page, 'Options for Warm-up');
     await inspectState('builder-menu');
-    await tap(page, 'Delete');
+    await tapControl(page, 'Delete');
     await inspectState('builder-undo');
-    await tap(page, 'Add segment');
+    await tapControl(page, 'Add segment');
     await inspectState('builder-add');
-    await tap(page, 'Saved exercise');
+    await tapControl(page, 'Saved exercise');
     await inspectState('builder-exercises');
-    await tap(page, 'Plank hold');
-    await tap(page, 'Back');
+    await tapControl(page, 'Plank hold');
+    await tapControl(page, 'Back');
     await inspectState('builder-discard');
-    await tap(page, 'Keep editing');
-    await tap(page, 'Run');
+    await tapControl(page, 'Keep editing');
+    await tapControl(page, 'Run');
     await inspectState('builder-replace-timer');
   },
 
@@ -62,10 +62,10 @@ export const BUILDER_TOURS: Record<string, Tour> = {
     });
     await editWorkout(page, LONG_NAME);
     await inspectState('builder-long-text');
-    await tap(page, `Options for ${LONG_NAME}`);
-    await tap(page, 'Delete');
+    await tapControl(page, `Options for ${LONG_NAME}`);
+    await tapControl(page, 'Delete');
     await typeText(page, 'Name', 'Open mat');
-    await tap(page, 'Save');
+    await tapControl(page, 'Save');
     await inspectState('builder-long-text-duplicate');
   },
 
@@ -75,21 +75,21 @@ export const BUILDER_TOURS: Record<string, Tour> = {
       ...createSampleLibrary(),
       workouts: [createWorkout(LONG_NAME, [createStopwatch(null)], -1), ...workouts],
     });
-    await tap(page, 'Randori');
+    await tapControl(page, 'Randori');
     await inspectState('setup-save-buttons');
-    await tap(page, 'Save as exercise');
+    await tapControl(page, 'Save as exercise');
     await typeText(page, 'Name', 'Skipping');
-    await tap(page, 'Save');
+    await tapControl(page, 'Save');
     await inspectState('setup-exercise-error');
     await typeText(page, 'Name', LONG_NAME);
-    await tap(page, 'Save');
+    await tapControl(page, 'Save');
     await inspectState('setup-exercise-saved');
-    await tap(page, 'Add to workout');
+    await tapControl(page, 'Add to workout');
     await inspectState('setup-workouts');
     await page.getByRole('searchbox').fill('judo');
     await inspectState('setup-workouts-no-match');
     await page.getByRole('searchbox').fill('');
-    await tap(page, 'Workout 1');
+    await tapControl(page, 'Workout 1');
     await inspectState('builder-added-segment');
   },
 };

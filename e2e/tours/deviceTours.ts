@@ -1,4 +1,4 @@
-import { openApp, skipTime, startMode, tap } from '../support/app';
+import { openApp, skipTime, startMode, tapControl } from '../support/app';
 import {
   expectClockStatus,
   slowTimeDuring,
@@ -13,10 +13,10 @@ const LONG_NAME = 'Competition hall, east wall over mat 12b';
 export const DEVICE_TOURS: Record<string, Tour> = {
   async deviceBluetooth(page, inspectState) {
     await openApp(page);
-    await tap(page, 'Device', 'tab');
+    await tapControl(page, 'Device', 'tab');
     await inspectState('device-first-visit');
     await tapInPanel(page, 'Denied', 'tab');
-    await tap(page, 'Scan for clocks');
+    await tapControl(page, 'Scan for clocks');
     await inspectState('device-denied');
     await tapInPanel(page, 'Not asked', 'tab');
     await inspectState('device-permission-needed');
@@ -29,73 +29,73 @@ export const DEVICE_TOURS: Record<string, Tour> = {
 
   async deviceScan(page, inspectState) {
     await openApp(page);
-    await tap(page, 'Device', 'tab');
+    await tapControl(page, 'Device', 'tab');
     await tapInPanel(page, 'Location on');
-    await tap(page, 'Scan for clocks');
+    await tapControl(page, 'Scan for clocks');
     await inspectState('device-location-off');
     await tapInPanel(page, 'Location on');
     await tapInPanel(page, 'Fail scans');
-    await tap(page, 'Scan again');
+    await tapControl(page, 'Scan again');
     await inspectState('device-scan-failed');
     await tapInPanel(page, 'Fail scans');
     await tapInPanel(page, 'Power');
-    await tap(page, 'Scan again');
+    await tapControl(page, 'Scan again');
     await slowTimeDuring(page, () => inspectState('device-scanning'));
     await skipTime(page, 3000);
     await inspectState('device-nothing-found');
     await tapInPanel(page, 'Power');
     await tapInPanel(page, 'Second clock');
-    await tap(page, 'Scan again');
+    await tapControl(page, 'Scan again');
     await skipTime(page, 3000);
     await inspectState('device-results');
   },
 
   async deviceConnection(page, inspectState) {
     await openApp(page);
-    await tap(page, 'Device', 'tab');
+    await tapControl(page, 'Device', 'tab');
     await tapInPanel(page, 'Second clock');
-    await tap(page, 'Scan for clocks');
-    await tap(page, 'Mat 2');
+    await tapControl(page, 'Scan for clocks');
+    await tapControl(page, 'Mat 2');
     await page.getByText(/reach the clock/).waitFor();
     await inspectState('device-failed-unreachable');
     await tapInPanel(page, 'Stay silent');
-    await tap(page, 'Main hall');
+    await tapControl(page, 'Main hall');
     await slowTimeDuring(page, () => inspectState('device-connecting'));
     await page.getByText(/answer like an LED clock/).waitFor();
     await inspectState('device-failed-not-a-clock');
     await tapInPanel(page, 'Stay silent');
     await tapInPanel(page, 'Unknown protocol version');
-    await tap(page, 'Try again');
+    await tapControl(page, 'Try again');
     await page.getByText(/support this clock's firmware/).waitFor();
     await inspectState('device-failed-version');
     await tapInPanel(page, 'Unknown protocol version');
-    await tap(page, 'Try again');
+    await tapControl(page, 'Try again');
     await expectClockStatus(page, 'Connected');
     await inspectState('device-connected');
-    await tap(page, 'Forget this clock');
+    await tapControl(page, 'Forget this clock');
     await inspectState('device-forget');
-    await tap(page, 'Cancel');
+    await tapControl(page, 'Cancel');
     await tapInPanel(page, 'Power');
     await inspectState('device-reconnecting');
-    await tap(page, 'Cancel');
+    await tapControl(page, 'Cancel');
     await inspectState('device-remembered');
   },
 
   async deviceMirroring(page, inspectState) {
     await openApp(page, { device: { ...REMEMBERED_CLOCK, name: LONG_NAME } });
     await expectClockStatus(page, 'Connected');
-    await tap(page, 'Clock');
+    await tapControl(page, 'Clock');
     await inspectState('clock-connected');
-    await tap(page, 'Leave clock');
+    await tapControl(page, 'Leave clock');
     await startMode(page, 'Randori');
     await inspectState('run-connected');
-    await tap(page, 'Leave timer');
-    await tap(page, 'Keep running');
-    await tap(page, 'Device', 'tab');
+    await tapControl(page, 'Leave timer');
+    await tapControl(page, 'Keep running');
+    await tapControl(page, 'Device', 'tab');
     await inspectState('device-running-long-name');
-    await tap(page, 'Return to timer');
+    await tapControl(page, 'Return to timer');
     await tapInPanel(page, 'Stay silent');
-    await tap(page, '+10 s');
+    await tapControl(page, '+10 s');
     await page.getByText('Clock not responding').waitFor();
     await slowTimeDuring(page, () => inspectState('run-toast'));
     await skipTime(page, 4000);

@@ -9,7 +9,7 @@ import {
 import type { Library } from '../../src/domain/library/libraryItem';
 import { serializeLibraryFile } from '../../src/storage/libraryFile';
 import { createCountdown, createRounds, createStopwatch } from '../../test-support/segments';
-import { getControl, openApp, tap } from '../support/app';
+import { getControl, openApp, tapControl } from '../support/app';
 import { getLibraryRecords, openLibrary, pickImportFile, swipeRow } from '../support/library';
 
 import type { Tour } from './tour';
@@ -34,43 +34,43 @@ export const LIBRARY_TOURS: Record<string, Tour> = {
   async libraryTemplates(page, inspectState) {
     await openLibrary(page, { workouts: [], exercises: [] });
     await inspectState('library-empty');
-    await tap(page, 'Exercises', 'tab');
+    await tapControl(page, 'Exercises', 'tab');
     await inspectState('library-empty-exercises');
-    await tap(page, 'Library options');
+    await tapControl(page, 'Library options');
     await inspectState('library-options');
-    await tap(page, 'Browse templates');
+    await tapControl(page, 'Browse templates');
     await inspectState('templates-list');
-    await tap(page, "Kids' class");
+    await tapControl(page, "Kids' class");
     await inspectState('templates-preview');
-    await tap(page, 'Add to my workouts');
+    await tapControl(page, 'Add to my workouts');
     await inspectState('library-template-added');
   },
 
   async libraryRows(page, inspectState) {
     await openApp(page, getLibraryRecords(createSampleLibrary()));
     await inspectState('home-favourites');
-    await tap(page, 'Tuesday Judo');
-    await tap(page, 'Start');
-    await tap(page, 'Leave timer');
-    await tap(page, 'Keep running');
-    await tap(page, 'Library', 'tab');
+    await tapControl(page, 'Tuesday Judo');
+    await tapControl(page, 'Start');
+    await tapControl(page, 'Leave timer');
+    await tapControl(page, 'Keep running');
+    await tapControl(page, 'Library', 'tab');
     await inspectState('library-workouts');
     await swipeRow(page, 'Bag rounds');
     await inspectState('library-swiped');
-    await tap(page, 'Delete');
+    await tapControl(page, 'Delete');
     await inspectState('library-delete');
-    await tap(page, 'Cancel');
-    await tap(page, 'Exercises', 'tab');
+    await tapControl(page, 'Cancel');
+    await tapControl(page, 'Exercises', 'tab');
     await inspectState('library-exercises');
-    await tap(page, 'New exercise');
+    await tapControl(page, 'New exercise');
     await inspectState('library-exercise-modes');
-    await tap(page, 'Countdown');
+    await tapControl(page, 'Countdown');
     await waitForSheet(page, 'Save');
-    await tap(page, 'Save');
+    await tapControl(page, 'Save');
     await inspectState('library-exercise-error');
-    await tap(page, 'Close');
+    await tapControl(page, 'Close');
     await openRowMenu(page, 'Burpee Tabata');
-    await tap(page, 'Edit');
+    await tapControl(page, 'Edit');
     await inspectState('library-exercise-edit');
   },
 
@@ -86,13 +86,13 @@ export const LIBRARY_TOURS: Record<string, Tour> = {
     });
     await openApp(page, { ...records, 'workout/unreadable': {} });
     await inspectState('home-favourites-long');
-    await tap(page, 'Library', 'tab');
+    await tapControl(page, 'Library', 'tab');
     await inspectState('library-load-warning');
-    await tap(page, 'Dismiss warning');
+    await tapControl(page, 'Dismiss warning');
     await inspectState('library-long');
     await openRowMenu(page, LONG_NAME);
     await inspectState('library-row-menu');
-    await tap(page, 'Close');
+    await tapControl(page, 'Close');
     await page.getByRole('searchbox').fill('karate');
     await inspectState('library-no-matches');
   },
@@ -106,14 +106,14 @@ export const LIBRARY_TOURS: Record<string, Tour> = {
     await openLibrary(page, saved);
     await pickImportFile(page, 'name,rounds');
     await inspectState('library-import-error');
-    await tap(page, 'OK');
+    await tapControl(page, 'OK');
     await pickLibraryFile(page, saved);
     await inspectState('library-import-nothing-new');
-    await tap(page, 'OK');
+    await tapControl(page, 'OK');
     await pickLibraryFile(page, generateLibrary(1000, 2));
     await waitForSheet(page, 'Import');
     await inspectState('library-import-large');
-    await tap(page, 'Close');
+    await tapControl(page, 'Close');
     await pickLibraryFile(page, {
       workouts: [
         createWorkout(LONG_NAME, [createCountdown(600)]),
@@ -122,7 +122,7 @@ export const LIBRARY_TOURS: Record<string, Tour> = {
       exercises: savedExercises,
     });
     await inspectState('library-import-preview');
-    await tap(page, 'Import');
+    await tapControl(page, 'Import');
     await inspectState('library-imported');
   },
 };

@@ -1,7 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { registerDevMenuItems } from 'expo-dev-client';
 
-import { settle, tap } from '../../../test-support/app';
+import { flushUpdates, tapControl } from '../../../test-support/app';
 import { createFakePhone } from '../../../test-support/fakePhone';
 import { DevMenuPanel } from '../DevMenuPanel';
 
@@ -12,14 +12,14 @@ async function openPanel() {
   render(<DevMenuPanel clockLink={phone.clockLink} keyValueStore={phone.keyValueStore} />);
   const [menuItem] = jest.mocked(registerDevMenuItems).mock.lastCall?.[0] ?? [];
   act(() => menuItem?.callback());
-  await settle();
+  await flushUpdates();
   return phone;
 }
 
 it('switches the fake clock off from the panel that the developer menu opens', async () => {
   const phone = await openPanel();
 
-  await tap('Power', 'switch');
+  await tapControl('Power', 'switch');
 
   expect(phone.clockLink.getDisplay()).toBeNull();
 });
@@ -27,7 +27,7 @@ it('switches the fake clock off from the panel that the developer menu opens', a
 it('closes on request', async () => {
   await openPanel();
 
-  await tap('Close panel');
+  await tapControl('Close panel');
 
   expect(screen.queryByTestId('fake-clock-display')).toBeNull();
 });

@@ -2,13 +2,13 @@ import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import {
+  flushUpdates,
   getControl,
   launchApp,
   readRun,
   readText,
-  settle,
   startMode,
-  tap,
+  tapControl,
   typeText,
 } from '../../../test-support/app';
 
@@ -29,14 +29,14 @@ async function pressBack(): Promise<void> {
     () =>
       void backListeners.some((listener) => listener({ type: 'hardwareBackPress', timeStamp: 0 })),
   );
-  await settle();
+  await flushUpdates();
 }
 
 it('closes only the top sheet', async () => {
   await launchApp();
-  await tap('Tabata');
-  await tap('Sets and stations');
-  await tap('Sets');
+  await tapControl('Tabata');
+  await tapControl('Sets and stations');
+  await tapControl('Sets');
 
   await pressBack();
 
@@ -45,13 +45,13 @@ it('closes only the top sheet', async () => {
 
 it('asks before a sheet discards typed text', async () => {
   await launchApp();
-  await tap('Tabata');
-  await tap('Sets and stations');
-  await tap('Add station');
+  await tapControl('Tabata');
+  await tapControl('Sets and stations');
+  await tapControl('Add station');
   await typeText('Name', 'Burpees');
 
   await pressBack();
-  await tap('Keep editing');
+  await tapControl('Keep editing');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Burpees');
 });
@@ -68,7 +68,7 @@ it('asks before leaving a running timer', async () => {
 it('cancels a dialog', async () => {
   await launchApp();
   await startMode('Randori');
-  await tap('Leave timer');
+  await tapControl('Leave timer');
 
   await pressBack();
 
@@ -78,7 +78,7 @@ it('cancels a dialog', async () => {
 it('does nothing while the controls are locked', async () => {
   await launchApp();
   await startMode('Randori');
-  await tap('Lock controls');
+  await tapControl('Lock controls');
 
   await pressBack();
 

@@ -10,7 +10,7 @@ import {
   readText,
   relaunchApp,
   setFields,
-  tap,
+  tapControl,
   typeText,
 } from '../../../test-support/app';
 import {
@@ -32,10 +32,10 @@ it('acceptance check 5: a saved stopwatch and countdown advance to 2/2 and end a
   await typeText('Name', 'Test');
   await addSegment('Stopwatch', { cap: '5' });
   await addSegment('Countdown', { duration: '5' });
-  await tap('Save');
+  await tapControl('Save');
 
-  await tap('Test');
-  await tap('Start');
+  await tapControl('Test');
+  await tapControl('Start');
   expect(readText('run-segment')).toContain('1/2');
   await advanceTime(phone, 5000);
   expect(readText('run-segment')).toContain('2/2');
@@ -48,14 +48,14 @@ it('acceptance check 6: a rename survives a relaunch, and Delete empties the lis
   const phone = await launchAppWithWorkout('Test');
   await chooseWorkoutAction('Test', 'Edit');
   await typeText('Name', 'Test A');
-  await tap('Save');
+  await tapControl('Save');
 
   await relaunchApp(phone);
-  await tap('Library', 'tab');
+  await tapControl('Library', 'tab');
   expect(getControl('Test A')).toBeOnTheScreen();
   expect(queryControl('Test')).toBeNull();
   await chooseWorkoutAction('Test A', 'Delete');
-  await tap('Delete');
+  await tapControl('Delete');
 
   expect(screen.getByText('No saved workouts yet')).toBeOnTheScreen();
 });
@@ -66,7 +66,7 @@ it('acceptance check 7: a second "Test A" shows an inline error and creates no r
   await typeText('Name', 'Test A');
   await addSegment('Countdown');
 
-  await tap('Save');
+  await tapControl('Save');
 
   expect(screen.getByText('You already have a workout with this name.')).toBeOnTheScreen();
   expect(readStoredNames(phone, 'workout')).toEqual(['Test A']);
@@ -77,14 +77,14 @@ it('gives every round its rest after rest was saved as off and set back to 0:30'
   await openNewWorkout();
   await typeText('Name', 'Rounds');
   await addSegment('Randori', { work: '100', rest: '0', rounds: '3' });
-  await tap('Save');
+  await tapControl('Save');
   await chooseWorkoutAction('Rounds', 'Edit');
   expect(readText('total-duration')).toBe('3:00');
 
-  await tap('Edit Randori');
+  await tapControl('Edit Randori');
   await setFields({ rest: '30' });
-  await tap('Done');
-  await tap('Run');
+  await tapControl('Done');
+  await tapControl('Run');
 
   await advanceTime(phone, 60_000);
   expect(readRun()).toBe('REST 1/3 0:30');

@@ -7,7 +7,7 @@ import {
   launchApp,
   readText,
   setFields,
-  tap,
+  tapControl,
   typeText,
 } from '../../../test-support/app';
 import {
@@ -31,7 +31,7 @@ describe.each(['Save', 'Run'])('%s', (buttonLabel) => {
     const phone = await openSampleWorkout();
     await typeText('Name', name);
 
-    await tap(buttonLabel);
+    await tapControl(buttonLabel);
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue(name, { normalizer: (text) => text });
@@ -44,7 +44,7 @@ describe.each(['Save', 'Run'])('%s', (buttonLabel) => {
     await openNewWorkout();
     await typeText('Name', 'Test');
 
-    await tap(buttonLabel);
+    await tapControl(buttonLabel);
 
     expect(screen.getByText('Add at least one segment.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Test');
@@ -55,7 +55,7 @@ describe.each(['Save', 'Run'])('%s', (buttonLabel) => {
 it("clears only the name's error when the name is edited", async () => {
   await launchApp();
   await openNewWorkout();
-  await tap('Save');
+  await tapControl('Save');
 
   await typeText('Name', 'T');
 
@@ -66,7 +66,7 @@ it("clears only the name's error when the name is edited", async () => {
 it("clears only the segments' error when a segment is added", async () => {
   await launchApp();
   await openNewWorkout();
-  await tap('Save');
+  await tapControl('Save');
 
   await addSegment('Countdown');
 
@@ -76,22 +76,22 @@ it("clears only the segments' error when a segment is added", async () => {
 
 it("names the range for a time outside it and keeps the segment's value", async () => {
   await openSampleWorkout();
-  await tap('Edit Warm-up');
+  await tapControl('Edit Warm-up');
 
   await setFields({ duration: '9999' });
 
   expect(screen.getByText('Enter a time from 0:01 to 99:59.')).toBeOnTheScreen();
-  await tap('Close');
+  await tapControl('Close');
   expect(readText('field-duration')).toBe('8:00');
 });
 
 it("refuses a 41-character label and keeps the sheet's values", async () => {
   await openSampleWorkout();
-  await tap('Edit Warm-up');
+  await tapControl('Edit Warm-up');
   await setFields({ duration: '900' });
   await typeText('Label', 'x'.repeat(41));
 
-  await tap('Done');
+  await tapControl('Done');
 
   expect(screen.getByText(TOO_LONG_MESSAGE)).toBeOnTheScreen();
   expect(screen.getByLabelText('Label')).toHaveDisplayValue('x'.repeat(41));
@@ -107,7 +107,7 @@ it('refuses a workout that is too large to read back, and keeps the draft', asyn
   await chooseWorkoutAction('Camp', 'Edit');
   await addSegment('Countdown');
 
-  await tap('Save');
+  await tapControl('Save');
 
   expect(screen.getByText('This workout is too large to save. Split it in two.')).toBeOnTheScreen();
   expect(screen.getByText('451 segments')).toBeOnTheScreen();

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { getControl, launchApp, queryControl, tap, typeText } from '../../../test-support/app';
+import {
+  getControl,
+  launchApp,
+  queryControl,
+  tapControl,
+  typeText,
+} from '../../../test-support/app';
 import {
   chooseSegmentAction,
   openNewWorkout,
@@ -13,8 +19,8 @@ describe('leaving', () => {
     await openSampleWorkout();
     await chooseSegmentAction('Warm-up', 'Move down');
 
-    await tap('Back');
-    await tap('Keep editing');
+    await tapControl('Back');
+    await tapControl('Keep editing');
 
     expect(readSegmentNames()).toEqual(['Uchikomi', 'Warm-up', 'Randori', 'Cool-down']);
   });
@@ -23,8 +29,8 @@ describe('leaving', () => {
     const phone = await openSampleWorkout();
     await typeText('Name', 'Thursday Judo');
 
-    await tap('Back');
-    await tap('Discard');
+    await tapControl('Back');
+    await tapControl('Discard');
 
     expect(getControl('Tuesday Judo')).toBeOnTheScreen();
     expect(phone.keyValueStore.writtenKeys).toEqual([]);
@@ -34,7 +40,7 @@ describe('leaving', () => {
     await launchApp();
     await openNewWorkout();
 
-    await tap('Back');
+    await tapControl('Back');
 
     expect(screen.getByText('No saved workouts yet')).toBeOnTheScreen();
   });
@@ -42,19 +48,19 @@ describe('leaving', () => {
   it('does not ask after a deletion was undone', async () => {
     await openSampleWorkout();
     await chooseSegmentAction('Uchikomi', 'Delete');
-    await tap('Undo');
+    await tapControl('Undo');
 
-    await tap('Back');
+    await tapControl('Back');
 
     expect(queryControl('Discard')).toBeNull();
   });
 
   it("does not ask after a segment's sheet was confirmed unchanged", async () => {
     await openSampleWorkout();
-    await tap('Edit Uchikomi');
-    await tap('Done');
+    await tapControl('Edit Uchikomi');
+    await tapControl('Done');
 
-    await tap('Back');
+    await tapControl('Back');
 
     expect(queryControl('Discard')).toBeNull();
   });

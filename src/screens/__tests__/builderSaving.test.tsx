@@ -3,13 +3,13 @@ import { act, fireEvent } from '@testing-library/react-native';
 import { createSampleLibrary } from '../../../dev/sampleLibrary';
 import {
   advanceTime,
+  flushUpdates,
   getControl,
   launchApp,
   readRun,
   setFields,
-  settle,
   startMode,
-  tap,
+  tapControl,
   typeText,
 } from '../../../test-support/app';
 import {
@@ -30,7 +30,7 @@ async function doubleTap(name: string): Promise<void> {
     fireEvent.press(control);
     fireEvent.press(control);
   });
-  await settle();
+  await flushUpdates();
 }
 
 async function buildWorkout(name: string): Promise<void> {
@@ -40,8 +40,8 @@ async function buildWorkout(name: string): Promise<void> {
 }
 
 async function leaveRunningTimer(): Promise<void> {
-  await tap('Leave timer');
-  await tap('Keep running');
+  await tapControl('Leave timer');
+  await tapControl('Keep running');
 }
 
 describe('Save', () => {
@@ -49,7 +49,7 @@ describe('Save', () => {
     await openSampleWorkout();
     await chooseSegmentAction('Cool-down', 'Delete');
 
-    await tap('Save');
+    await tapControl('Save');
 
     expect(getControl('Tuesday Judo')).toHaveTextContent(/48:00 · 3 segments/);
   });
@@ -70,7 +70,7 @@ describe('Save', () => {
   it('writes nothing when nothing changed', async () => {
     const phone = await openSampleWorkout();
 
-    await tap('Save');
+    await tapControl('Save');
 
     expect(phone.keyValueStore.writtenKeys).toEqual([]);
   });
@@ -81,7 +81,7 @@ describe('Run', () => {
     const phone = await launchApp();
     await buildWorkout('Friday');
 
-    await tap('Run');
+    await tapControl('Run');
     await advanceTime(phone, 5000);
 
     expect(readRun()).toBe('WORK 1/8 0:15');
@@ -99,27 +99,27 @@ describe('Run', () => {
 
   it('keeps its own copy when the workout is edited', async () => {
     await openSampleWorkout();
-    await tap('Run');
+    await tapControl('Run');
     await leaveRunningTimer();
 
     await chooseWorkoutAction('Tuesday Judo', 'Edit');
-    await tap('Edit Warm-up');
+    await tapControl('Edit Warm-up');
     await setFields({ duration: '5' });
-    await tap('Done');
-    await tap('Save');
-    await tap('Return to timer');
+    await tapControl('Done');
+    await tapControl('Save');
+    await tapControl('Return to timer');
 
     expect(readRun()).toBe('WORK 1/1 8:00');
   });
 
   it('keeps its own copy when the workout is deleted', async () => {
     const phone = await openSampleWorkout();
-    await tap('Run');
+    await tapControl('Run');
     await leaveRunningTimer();
 
     await chooseWorkoutAction('Tuesday Judo', 'Delete');
-    await tap('Delete');
-    await tap('Return to timer');
+    await tapControl('Delete');
+    await tapControl('Return to timer');
     await advanceTime(phone, 500_000);
 
     expect(readRun()).toBe('WORK 1/3 3:00');
@@ -132,14 +132,14 @@ describe('Run while another timer is running', () => {
     await startMode('Countdown');
     await leaveRunningTimer();
     await buildWorkout('Friday');
-    await tap('Run');
+    await tapControl('Run');
     return phone;
   }
 
   it('replaces the timer without asking about unsaved changes', async () => {
     await askToReplaceTimer();
 
-    await tap('Replace timer');
+    await tapControl('Replace timer');
 
     expect(readRun()).toBe('WORK 1/8 0:20');
   });
@@ -147,20 +147,20 @@ describe('Run while another timer is running', () => {
   it('leaves the workout saved and the timer running on Cancel', async () => {
     await askToReplaceTimer();
 
-    await tap('Cancel');
-    await tap('Back');
+    await tapControl('Cancel');
+    await tapControl('Back');
 
     expect(getControl('Friday')).toBeOnTheScreen();
-    await tap('Return to timer');
+    await tapControl('Return to timer');
     expect(readRun()).toBe('WORK 1/1 1:00');
   });
 
   it('updates the same record when the workout is saved again after Cancel', async () => {
     const phone = await askToReplaceTimer();
-    await tap('Cancel');
+    await tapControl('Cancel');
 
     await typeText('Name', 'Saturday');
-    await tap('Save');
+    await tapControl('Save');
 
     expect(readStoredNames(phone, 'workout')).toEqual(['Saturday']);
   });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { generateLibrary } from '../../../dev/sampleLibrary';
-import { setFields, tap, typeText } from '../../../test-support/app';
+import { setFields, tapControl, typeText } from '../../../test-support/app';
 import {
   chooseWorkoutAction,
   launchAppWith,
@@ -49,9 +49,9 @@ describe('a workout of 1,000 segments', () => {
   it('re-renders one row when one segment is edited', async () => {
     await openLongWorkout();
 
-    await tap('Edit Segment 3');
+    await tapControl('Edit Segment 3');
     await setFields({ rounds: '2' });
-    await tap('Done');
+    await tapControl('Done');
 
     expect(getRenderedLabels()).toEqual(['Segment 3']);
   });
@@ -60,7 +60,7 @@ describe('a workout of 1,000 segments', () => {
     const phone = await openLongWorkout();
     await typeText('Name', 'Camp');
 
-    await tap('Save');
+    await tapControl('Save');
 
     expect(phone.keyValueStore.writtenKeys).toEqual(['workout/workout-1']);
   });

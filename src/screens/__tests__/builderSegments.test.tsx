@@ -7,7 +7,7 @@ import {
   queryControl,
   readText,
   setFields,
-  tap,
+  tapControl,
   typeText,
 } from '../../../test-support/app';
 import {
@@ -31,13 +31,13 @@ describe('adding', () => {
 
   it("starts from the mode's remembered values with the default prep", async () => {
     await launchApp();
-    await tap('Randori');
+    await tapControl('Randori');
     await setFields({ work: '400', prep: '15' });
-    await tap('Back');
+    await tapControl('Back');
     await openNewWorkout();
 
-    await tap('Add segment');
-    await tap('Randori');
+    await tapControl('Add segment');
+    await tapControl('Randori');
 
     expect(['field-work', 'field-prep'].map(readText)).toEqual(['4:00', 'Off']);
   });
@@ -46,10 +46,10 @@ describe('adding', () => {
     await launchApp();
     await openNewWorkout();
     await addSegment('Countdown', { duration: '800' });
-    await tap('Back');
-    await tap('Discard');
+    await tapControl('Back');
+    await tapControl('Discard');
 
-    await tap('Home', 'tab');
+    await tapControl('Home', 'tab');
 
     expect(getControl('Countdown, 1:00')).toBeOnTheScreen();
   });
@@ -59,10 +59,10 @@ describe('adding', () => {
     await openNewWorkout();
     await addSegment('Tabata');
 
-    await tap('Add segment');
-    await tap('Tabata');
+    await tapControl('Add segment');
+    await tapControl('Tabata');
     await typeText('Label', ' Burpees ');
-    await tap('Add');
+    await tapControl('Add');
 
     expect(readSegmentNames()).toEqual(['Tabata', 'Burpees']);
   });
@@ -80,9 +80,9 @@ describe('adding', () => {
     await openSampleWorkout();
 
     for (let copyIndex = 0; copyIndex < 2; copyIndex += 1) {
-      await tap('Add segment');
-      await tap('Saved exercise');
-      await tap('Burpee Tabata');
+      await tapControl('Add segment');
+      await tapControl('Saved exercise');
+      await tapControl('Burpee Tabata');
     }
 
     expect(readSegmentNames().slice(4)).toEqual(['Burpee Tabata', 'Burpee Tabata']);
@@ -92,7 +92,7 @@ describe('adding', () => {
     await launchApp();
     await openNewWorkout();
 
-    await tap('Add segment');
+    await tapControl('Add segment');
 
     expect(getControl('Saved exercise')).toBeDisabled();
   });
@@ -102,9 +102,9 @@ describe('editing', () => {
   it('updates the total when a segment is edited', async () => {
     await openSampleWorkout();
 
-    await tap('Edit Warm-up');
+    await tapControl('Edit Warm-up');
     await setFields({ duration: '1000' });
-    await tap('Done');
+    await tapControl('Done');
 
     expect(readText('total-duration')).toBe('55:00');
   });
@@ -114,8 +114,8 @@ describe('editing', () => {
     await chooseSegmentAction('Warm-up', 'Edit');
     await setFields({ duration: '1000' });
 
-    await tap('Close');
-    await tap('Discard');
+    await tapControl('Close');
+    await tapControl('Discard');
 
     expect(readText('total-duration')).toBe('53:00');
   });
@@ -147,7 +147,7 @@ describe('moving', () => {
   ])('disables "%s" at the end of the list', async (action, segmentName) => {
     await openSampleWorkout();
 
-    await tap(`Options for ${segmentName}`);
+    await tapControl(`Options for ${segmentName}`);
 
     expect(getControl(action)).toBeDisabled();
   });
@@ -181,7 +181,7 @@ describe('deleting', () => {
     await chooseSegmentAction('Uchikomi', 'Delete');
     expect(readSegmentNames()).toEqual(['Warm-up', 'Randori', 'Cool-down']);
 
-    await tap('Undo');
+    await tapControl('Undo');
 
     expect(readSegmentNames()).toEqual(['Warm-up', 'Uchikomi', 'Randori', 'Cool-down']);
   });
@@ -199,17 +199,17 @@ describe('deleting', () => {
     await openSampleWorkout();
     await chooseSegmentAction('Uchikomi', 'Delete');
 
-    await tap('Run');
+    await tapControl('Run');
 
     expect(queryControl('Undo')).toBeNull();
   });
 
   it("does not show the Run screen's Undo", async () => {
     await openSampleWorkout();
-    await tap('Run');
-    await tap('Skip segment');
-    await tap('Leave timer');
-    await tap('Keep running');
+    await tapControl('Run');
+    await tapControl('Skip segment');
+    await tapControl('Leave timer');
+    await tapControl('Keep running');
 
     await chooseWorkoutAction('Tuesday Judo', 'Edit');
 

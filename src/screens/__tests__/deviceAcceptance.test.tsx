@@ -6,7 +6,7 @@ import {
   readRun,
   readText,
   startMode,
-  tap,
+  tapControl,
 } from '../../../test-support/app';
 import {
   launchAndScan,
@@ -20,7 +20,7 @@ it('acceptance check 10: a denied permission is explained, and timers still run'
   expect(screen.getByText(/^Roundhouse needs Bluetooth to find your LED clock/)).toBeVisible();
   expect(getControl('Open settings')).toBeVisible();
 
-  await tap('Home', 'tab');
+  await tapControl('Home', 'tab');
   await startMode('Countdown');
   await advanceTime(phone, 10_000);
 
@@ -33,7 +33,7 @@ it('acceptance check 11: the clock receives a PAUSE frame within 2 s', async () 
   await advanceTime(phone, 10_000);
   takeCommands(phone);
 
-  await tap('Pause');
+  await tapControl('Pause');
   await advanceTime(phone, 1999);
 
   expect(takeCommands(phone)).toEqual(['PAUSE P 0 W 1 10000 60']);

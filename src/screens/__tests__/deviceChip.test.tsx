@@ -7,20 +7,20 @@ import {
   readText,
   relaunchApp,
   startMode,
-  tap,
+  tapControl,
 } from '../../../test-support/app';
 import type { FakePhone } from '../../../test-support/fakePhone';
 import { launchConnectedApp, setClockSwitches } from '../../../test-support/ledClock';
 
 const FULL_SCREEN_VIEWS: [string, () => Promise<void>][] = [
   ['Run', () => startMode('Countdown')],
-  ['Clock mode', () => tap('Clock')],
+  ['Clock mode', () => tapControl('Clock')],
 ];
 
 /** Opens Home in a process that has not checked Bluetooth, with a disconnected clock. */
 async function launchDisconnectedApp(): Promise<FakePhone> {
   const phone = await launchConnectedApp('Device');
-  await tap('Disconnect');
+  await tapControl('Disconnect');
   await relaunchApp(phone);
   return phone;
 }
@@ -29,7 +29,7 @@ describe('on Home', () => {
   it('opens the Device tab for a user without a clock', async () => {
     await launchApp();
 
-    await tap('Disconnected, LED clock');
+    await tapControl('Disconnected, LED clock');
 
     expect(getControl('Scan for clocks')).toBeVisible();
   });
@@ -37,7 +37,7 @@ describe('on Home', () => {
   it('opens the Device tab while connected', async () => {
     await launchConnectedApp();
 
-    await tap('Connected, LED clock');
+    await tapControl('Connected, LED clock');
 
     expect(getControl('Disconnect')).toBeVisible();
   });
@@ -45,7 +45,7 @@ describe('on Home', () => {
   it('connects the remembered clock and stays on Home', async () => {
     const phone = await launchDisconnectedApp();
 
-    await tap('Disconnected, LED clock, try again');
+    await tapControl('Disconnected, LED clock, try again');
     await advanceTime(phone, 1000);
 
     expect(readText('clock-status')).toBe('Connected');
@@ -59,7 +59,7 @@ describe('on Home', () => {
     const phone = await launchDisconnectedApp();
     await setClockSwitches(phone, switches);
 
-    await tap('Disconnected');
+    await tapControl('Disconnected');
 
     expect(screen.getByRole('heading', { name: title })).toBeVisible();
   });
@@ -87,7 +87,7 @@ describe.each(FULL_SCREEN_VIEWS)('on %s', (_viewName, openView) => {
     await setClockSwitches(phone, { isBluetoothOn: false });
     await openView();
 
-    await tap('Disconnected');
+    await tapControl('Disconnected');
 
     expect(screen.getByText('Turn on Bluetooth')).toBeVisible();
   });

@@ -6,7 +6,7 @@ import {
   queryControl,
   readText,
   relaunchApp,
-  tap,
+  tapControl,
 } from '../../../test-support/app';
 import {
   launchAndScan,
@@ -19,7 +19,7 @@ describe('connecting', () => {
   it('shows the attempt as soon as a clock is tapped', async () => {
     await launchAndScan();
 
-    await tap('Main hall');
+    await tapControl('Main hall');
 
     expect(screen.getByText('Connecting…')).toBeVisible();
     expect(readText('clock-status')).toBe('Connecting');
@@ -27,9 +27,9 @@ describe('connecting', () => {
 
   it('returns to the results on Cancel', async () => {
     const phone = await launchAndScan();
-    await tap('Main hall');
+    await tapControl('Main hall');
 
-    await tap('Cancel');
+    await tapControl('Cancel');
     await advanceTime(phone, 1000);
 
     expect(getControl('Main hall')).toBeVisible();
@@ -48,7 +48,7 @@ describe('a failed connection', () => {
   async function failConnection(switches: Parameters<typeof setClockSwitches>[1]) {
     const phone = await launchAndScan();
     await setClockSwitches(phone, switches);
-    await tap('Main hall');
+    await tapControl('Main hall');
     await advanceTime(phone, 5000);
     return phone;
   }
@@ -67,7 +67,7 @@ describe('a failed connection', () => {
     const phone = await failConnection({ isPowered: false });
     await setClockSwitches(phone, { isPowered: true });
 
-    await tap('Try again');
+    await tapControl('Try again');
     await advanceTime(phone, 1000);
 
     expect(readText('clock-status')).toBe('Connected');
@@ -76,7 +76,7 @@ describe('a failed connection', () => {
   it('returns to the results on Dismiss', async () => {
     await failConnection({ isPowered: false });
 
-    await tap('Dismiss');
+    await tapControl('Dismiss');
 
     expect(getControl('Main hall, Good signal')).toBeVisible();
   });
@@ -121,7 +121,7 @@ describe('the remembered clock', () => {
   it('returns to the time of day on Disconnect', async () => {
     const phone = await launchConnectedApp('Device');
 
-    await tap('Disconnect');
+    await tapControl('Disconnect');
     await advanceTime(phone, 1000);
 
     expect(takeCommands(phone)).toEqual(['RESET I 0 W 1 0 0', 'SHOW TIME']);
@@ -130,11 +130,11 @@ describe('the remembered clock', () => {
 
   it('connects again without a scan after Disconnect and a relaunch', async () => {
     const phone = await launchConnectedApp('Device');
-    await tap('Disconnect');
+    await tapControl('Disconnect');
     await relaunchApp(phone);
-    await tap('Device', 'tab');
+    await tapControl('Device', 'tab');
 
-    await tap('Connect');
+    await tapControl('Connect');
     await advanceTime(phone, 1000);
 
     expect(readText('clock-status')).toBe('Connected');
@@ -143,8 +143,8 @@ describe('the remembered clock', () => {
   it('stays connected when the user cancels Forget', async () => {
     await launchConnectedApp('Device');
 
-    await tap('Forget this clock');
-    await tap('Cancel');
+    await tapControl('Forget this clock');
+    await tapControl('Cancel');
 
     expect(readText('clock-status')).toBe('Connected');
   });
@@ -152,10 +152,10 @@ describe('the remembered clock', () => {
   it('is gone after Forget and a relaunch', async () => {
     const phone = await launchConnectedApp('Device');
 
-    await tap('Forget this clock');
-    await tap('Forget');
+    await tapControl('Forget this clock');
+    await tapControl('Forget');
     await relaunchApp(phone);
-    await tap('Device', 'tab');
+    await tapControl('Device', 'tab');
 
     expect(getControl('Scan for clocks')).toBeVisible();
   });

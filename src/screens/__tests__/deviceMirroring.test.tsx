@@ -7,7 +7,7 @@ import {
   moveToBackground,
   readText,
   startMode,
-  tap,
+  tapControl,
 } from '../../../test-support/app';
 import { createFakePhone, type FakePhone } from '../../../test-support/fakePhone';
 import { launchConnectedApp, setClockSwitches, takeCommands } from '../../../test-support/ledClock';
@@ -20,22 +20,22 @@ async function openClass(): Promise<FakePhone> {
   const workouts = [{ ...workout, favourite: true }];
   await writeLibrary(phone.keyValueStore, { workouts, exercises: [] });
   await launchConnectedApp('Home', phone);
-  await tap(/Class/);
+  await tapControl(/Class/);
   return phone;
 }
 
 /** The class, 5 s after its start and fully acknowledged. */
 async function startClass(): Promise<FakePhone> {
   const phone = await openClass();
-  await tap('Start');
+  await tapControl('Start');
   await advanceTime(phone, 5000);
   takeCommands(phone);
   return phone;
 }
 
 async function leaveRunning(): Promise<void> {
-  await tap('Leave timer');
-  await tap('Keep running');
+  await tapControl('Leave timer');
+  await tapControl('Keep running');
 }
 
 describe('the controls of Run', () => {
@@ -54,7 +54,7 @@ describe('the controls of Run', () => {
   ])('%j ends with the frame %s', async (controlNames, expected) => {
     const phone = await startClass();
 
-    for (const controlName of controlNames) await tap(controlName);
+    for (const controlName of controlNames) await tapControl(controlName);
 
     expect(takeCommands(phone).at(-1)).toBe(expected);
   });
@@ -71,9 +71,9 @@ describe('the display', () => {
     const phone = await startClass();
     await leaveRunning();
 
-    await tap('Clock');
+    await tapControl('Clock');
     expect(phone.clockLink.getDisplay()?.text).toBe('18:45');
-    await tap('Leave clock');
+    await tapControl('Leave clock');
 
     expect(phone.clockLink.getDisplay()?.text).toBe('4:55');
   });
@@ -108,7 +108,7 @@ describe('a clock that does not answer', () => {
     const phone = await startClass();
     await setClockSwitches(phone, { isSilent: true });
 
-    await tap('Pause');
+    await tapControl('Pause');
     await advanceTime(phone, 3999);
     expect(screen.queryByText('Clock not responding')).toBeNull();
     await advanceTime(phone, 1);
@@ -121,7 +121,7 @@ describe('a clock that does not answer', () => {
     const phone = await startClass();
     await setClockSwitches(phone, { isSilent: true });
 
-    await tap('+10 s');
+    await tapControl('+10 s');
 
     expect(readText('run-time')).toBe('5:05');
   });
@@ -131,7 +131,7 @@ describe('in the background, with JS timers stopped', () => {
   it('retries a lost frame', async () => {
     const phone = await startClass();
     await setClockSwitches(phone, { shouldLoseNextFrame: true });
-    await tap('+1 min');
+    await tapControl('+1 min');
 
     await moveToBackground(phone);
     await advanceTime(phone, 3000);

@@ -2,15 +2,22 @@ import { render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
 import { App } from '../../../App';
-import { advanceTime, killApp, readText, settle, startMode, tap } from '../../../test-support/app';
+import {
+  advanceTime,
+  flushUpdates,
+  killApp,
+  readText,
+  startMode,
+  tapControl,
+} from '../../../test-support/app';
 import { startProcess, type FakePhone } from '../../../test-support/fakePhone';
 import { launchConnectedApp } from '../../../test-support/ledClock';
 
 /** Starts a 1:00 countdown and returns to Home. */
 async function leaveCountdownRunning(): Promise<void> {
   await startMode('Countdown');
-  await tap('Leave timer');
-  await tap('Keep running');
+  await tapControl('Leave timer');
+  await tapControl('Keep running');
 }
 
 /** Relaunches a connected app inside a Profiler, on the Device tab. */
@@ -23,9 +30,9 @@ async function launchProfiledApp() {
       <App services={startProcess(phone)} />
     </Profiler>,
   );
-  await settle();
+  await flushUpdates();
   await advanceTime(phone, 1000);
-  await tap('Device', 'tab');
+  await tapControl('Device', 'tab');
   return { phone, onCommit };
 }
 
@@ -50,9 +57,9 @@ it('follows the time of day', async () => {
 
 it('uses the 12-hour format of Settings', async () => {
   await launchConnectedApp('Settings');
-  await tap('12 h', 'tab');
+  await tapControl('12 h', 'tab');
 
-  await tap('Device', 'tab');
+  await tapControl('Device', 'tab');
 
   expect(readText('clock-preview')).toBe('6:45');
 });
@@ -60,7 +67,7 @@ it('uses the 12-hour format of Settings', async () => {
 it('follows a running timer', async () => {
   const phone = await launchConnectedApp();
   await leaveCountdownRunning();
-  await tap('Device', 'tab');
+  await tapControl('Device', 'tab');
 
   await advanceTime(phone, 12_000);
 
@@ -70,7 +77,7 @@ it('follows a running timer', async () => {
 it('returns to the time of day when the timer has ended', async () => {
   const phone = await launchConnectedApp();
   await leaveCountdownRunning();
-  await tap('Device', 'tab');
+  await tapControl('Device', 'tab');
 
   await advanceTime(phone, 62_000);
 
@@ -80,7 +87,7 @@ it('returns to the time of day when the timer has ended', async () => {
 it('neither ticks nor renders once the tab is out of focus', async () => {
   const { phone, onCommit } = await launchProfiledApp();
 
-  await tap('Home', 'tab');
+  await tapControl('Home', 'tab');
 
   expect(screen.queryByTestId('clock-preview', { includeHiddenElements: true })).toBeNull();
   expect(await countWork(phone, onCommit)).toEqual({ commitCount: 0, timerCount: 0 });
@@ -88,10 +95,10 @@ it('neither ticks nor renders once the tab is out of focus', async () => {
 
 it('shares the one timer and one commit a second of a running timer', async () => {
   const { phone, onCommit } = await launchProfiledApp();
-  await tap('Home', 'tab');
+  await tapControl('Home', 'tab');
   await leaveCountdownRunning();
 
-  await tap('Device', 'tab');
+  await tapControl('Device', 'tab');
 
   expect(await countWork(phone, onCommit)).toEqual({ commitCount: 5, timerCount: 5 });
 });

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, getControl, launchApp, queryControl, tap } from '../../../test-support/app';
+import {
+  advanceTime,
+  getControl,
+  launchApp,
+  queryControl,
+  tapControl,
+} from '../../../test-support/app';
 import { createFakePhone } from '../../../test-support/fakePhone';
 import {
   launchAndScan,
@@ -14,7 +20,7 @@ describe('before a scan', () => {
     phone.clockLink.setSwitches({ permission: 'undetermined' });
     await launchApp(phone);
 
-    await tap('Device', 'tab');
+    await tapControl('Device', 'tab');
 
     expect(screen.getByRole('heading', { name: 'Connect your LED clock' })).toBeVisible();
     expect(phone.clockLink.getSwitches().permission).toBe('undetermined');
@@ -25,7 +31,7 @@ describe('before a scan', () => {
     await setClockSwitches(phone, { permission: 'undetermined' });
     expect(screen.getByRole('heading', { name: 'Allow Bluetooth access' })).toBeVisible();
 
-    await tap('Continue');
+    await tapControl('Continue');
     await advanceTime(phone, 1000);
 
     expect(getControl('Disconnect')).toBeVisible();
@@ -49,7 +55,7 @@ describe('a scan without a result', () => {
   it('opens the system settings when the permission is denied', async () => {
     const phone = await launchAndScan({ permission: 'denied' });
 
-    await tap('Open settings');
+    await tapControl('Open settings');
 
     expect(phone.systemSettings.openCount).toBe(1);
   });
@@ -66,7 +72,7 @@ describe('a scan without a result', () => {
     const phone = await launchAndScan({ isPowered: false });
     await setClockSwitches(phone, { isPowered: true });
 
-    await tap('Scan again');
+    await tapControl('Scan again');
     await advanceTime(phone, 300);
 
     expect(getControl('Main hall')).toBeVisible();
@@ -76,8 +82,8 @@ describe('a scan without a result', () => {
 describe('a scan in progress', () => {
   async function startScan() {
     const phone = await launchApp();
-    await tap('Device', 'tab');
-    await tap('Scan for clocks');
+    await tapControl('Device', 'tab');
+    await tapControl('Scan for clocks');
     return phone;
   }
 
@@ -95,7 +101,7 @@ describe('a scan in progress', () => {
     const phone = await startScan();
     await advanceTime(phone, 300);
 
-    await tap('Stop scan');
+    await tapControl('Stop scan');
 
     expect(screen.queryByText('Looking for clocks…')).toBeNull();
     expect(getControl('Main hall')).toBeVisible();
@@ -104,9 +110,9 @@ describe('a scan in progress', () => {
   it('stops when the user leaves the tab', async () => {
     const phone = await startScan();
 
-    await tap('Home', 'tab');
+    await tapControl('Home', 'tab');
     await advanceTime(phone, 300);
-    await tap('Device', 'tab');
+    await tapControl('Device', 'tab');
 
     expect(getControl('Scan for clocks')).toBeVisible();
   });
@@ -123,7 +129,7 @@ describe('results', () => {
   it('leaves the connected clock out of the other clocks nearby', async () => {
     const phone = await launchAndScan({ isDistantClockOn: true });
 
-    await tap('Main hall');
+    await tapControl('Main hall');
     await advanceTime(phone, 1000);
 
     expect(queryControl('Main hall')).toBeNull();
@@ -133,7 +139,7 @@ describe('results', () => {
   it('says below the connected clock that no other was found', async () => {
     const phone = await launchConnectedApp('Device');
 
-    await tap('Scan again');
+    await tapControl('Scan again');
     await advanceTime(phone, 3000);
 
     expect(screen.getByText('No other clocks found')).toBeVisible();

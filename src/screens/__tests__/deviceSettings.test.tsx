@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, tap } from '../../../test-support/app';
+import { advanceTime, tapControl } from '../../../test-support/app';
 import { launchConnectedApp, takeCommands } from '../../../test-support/ledClock';
 
 function getBrightnessControl() {
@@ -49,7 +49,7 @@ describe('brightness', () => {
 it('switches the buzzer of the clock off', async () => {
   const phone = await launchConnectedApp('Device');
 
-  await tap('Buzzer', 'switch');
+  await tapControl('Buzzer', 'switch');
 
   expect(phone.clockLink.getDisplay()?.buzzer).toBe(false);
 });
@@ -57,7 +57,7 @@ it('switches the buzzer of the clock off', async () => {
 it('sends the 12-hour format from Settings', async () => {
   const phone = await launchConnectedApp('Settings');
 
-  await tap('12 h', 'tab');
+  await tapControl('12 h', 'tab');
 
   expect(phone.clockLink.getDisplay()?.text).toBe('6:45');
 });
@@ -65,8 +65,8 @@ it('sends the 12-hour format from Settings', async () => {
 it('sends the warning time from Settings', async () => {
   const phone = await launchConnectedApp('Settings');
 
-  await tap('Warning before the end');
-  await tap('30 s');
+  await tapControl('Warning before the end');
+  await tapControl('30 s');
 
   expect(phone.clockLink.getDisplay()?.warnSec).toBe(30);
 });

@@ -2,12 +2,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createSampleLibrary } from '../../../dev/sampleLibrary';
 import {
+  flushUpdates,
   getControl,
   launchApp,
   queryControl,
   relaunchApp,
-  settle,
-  tap,
+  tapControl,
 } from '../../../test-support/app';
 import {
   chooseItemAction,
@@ -21,7 +21,7 @@ import {
 it('acceptance check 1: a fresh install shows "No saved workouts yet" and Create', async () => {
   await launchApp();
 
-  await tap('Library', 'tab');
+  await tapControl('Library', 'tab');
 
   expect(screen.getByText('No saved workouts yet')).toBeVisible();
   expect(getControl('Create')).toBeVisible();
@@ -40,10 +40,10 @@ it('lists each workout with its total and segment count, newest first', async ()
 
 it('keeps the selected list across a visit to another tab', async () => {
   await openLibrary();
-  await tap('Exercises', 'tab');
+  await tapControl('Exercises', 'tab');
 
-  await tap('Home', 'tab');
-  await tap('Library', 'tab');
+  await tapControl('Home', 'tab');
+  await tapControl('Library', 'tab');
 
   expect(getControl('Exercises', 'tab')).toBeSelected();
 });
@@ -52,7 +52,7 @@ describe('the Builder', () => {
   it('opens empty from Create', async () => {
     await openLibrary(EMPTY_LIBRARY);
 
-    await tap('Create');
+    await tapControl('Create');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
   });
@@ -60,7 +60,7 @@ describe('the Builder', () => {
   it('opens empty from the floating button', async () => {
     await openLibrary();
 
-    await tap('New workout');
+    await tapControl('New workout');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
   });
@@ -79,9 +79,9 @@ describe('row actions', () => {
     const phone = await openLibrary();
     expect(getControl('Star Open mat')).not.toBeSelected();
 
-    await tap('Star Open mat');
+    await tapControl('Star Open mat');
     await relaunchApp(phone);
-    await tap('Library', 'tab');
+    await tapControl('Library', 'tab');
 
     expect(getControl('Star Open mat')).toBeSelected();
   });
@@ -101,7 +101,7 @@ describe('row actions', () => {
 
     await chooseItemAction('Open mat', 'Delete');
     expect(screen.getByText('Delete Open mat?')).toBeOnTheScreen();
-    await tap('Delete');
+    await tapControl('Delete');
 
     expect(readItemNames()).toEqual(['Tuesday Judo', 'Bag rounds', 'Conditioning']);
   });
@@ -110,7 +110,7 @@ describe('row actions', () => {
     await openLibrary();
 
     await chooseItemAction('Open mat', 'Delete');
-    await tap('Cancel');
+    await tapControl('Cancel');
 
     expect(getControl('Open mat')).toBeVisible();
   });
@@ -131,7 +131,7 @@ describe('row actions', () => {
 
     const event = { nativeEvent: { actionName: 'Duplicate' } };
     fireEvent(getControl('Open mat'), 'accessibilityAction', event);
-    await settle();
+    await flushUpdates();
 
     expect(readItemNames()[0]).toBe('Open mat (2)');
   });
@@ -150,7 +150,7 @@ describe('storage faults', () => {
     const phone = await createPhoneWith(createSampleLibrary());
     phone.keyValueStore.values.set('workout/open-mat', '{"formatVersion":1,"da');
     await launchApp(phone);
-    await tap('Library', 'tab');
+    await tapControl('Library', 'tab');
   }
 
   it('says how many records could not be opened, and lists the others', async () => {
@@ -163,7 +163,7 @@ describe('storage faults', () => {
   it('hides the load warning once it is dismissed', async () => {
     await openDamagedLibrary();
 
-    await tap('Dismiss warning');
+    await tapControl('Dismiss warning');
 
     expect(screen.queryByText(LOAD_WARNING)).toBeNull();
   });
@@ -172,7 +172,7 @@ describe('storage faults', () => {
     const phone = await openLibrary();
     phone.keyValueStore.isRejectingWrites = true;
 
-    await tap('Star Open mat');
+    await tapControl('Star Open mat');
 
     expect(screen.getByText(/^Couldn't save/)).toBeOnTheScreen();
     expect(getControl('Star Open mat')).toBeSelected();

@@ -6,7 +6,7 @@ import {
   readText,
   relaunchApp,
   setFields,
-  tap,
+  tapControl,
   typeText,
 } from '../../../test-support/app';
 import type { FakePhone } from '../../../test-support/fakePhone';
@@ -22,7 +22,7 @@ import type { Library } from '../../domain/library/libraryItem';
 
 async function openExercises(library?: Library): Promise<FakePhone> {
   const phone = await openLibrary(library);
-  await tap('Exercises', 'tab');
+  await tapControl('Exercises', 'tab');
   return phone;
 }
 
@@ -35,11 +35,11 @@ it('has an empty state of its own', async () => {
 it('creates the first exercise from the empty state', async () => {
   await openExercises(EMPTY_LIBRARY);
 
-  await tap('Create');
-  await tap('Countdown');
+  await tapControl('Create');
+  await tapControl('Countdown');
   await typeText('Name', 'Wall sit');
   await setFields({ duration: '130' });
-  await tap('Save');
+  await tapControl('Save');
 
   expect(readItemLabels()).toEqual(['Wall sit, 1:30 · 1 segment']);
 });
@@ -47,10 +47,10 @@ it('creates the first exercise from the empty state', async () => {
 it('creates a further exercise from the floating button', async () => {
   await openExercises();
 
-  await tap('New exercise');
-  await tap('Tabata');
+  await tapControl('New exercise');
+  await tapControl('Tabata');
   await typeText('Name', 'Squats');
-  await tap('Save');
+  await tapControl('Save');
 
   expect(readItemNames()).toEqual(['Squats', 'Burpee Tabata', 'Skipping', 'Plank hold']);
 });
@@ -58,7 +58,7 @@ it('creates a further exercise from the floating button', async () => {
 it('runs an exercise under its name', async () => {
   await openExercises();
 
-  await tap('Burpee Tabata');
+  await tapControl('Burpee Tabata');
 
   expect(screen.getByRole('heading', { name: 'Burpee Tabata' })).toBeVisible();
   expect(readText('run-time')).toBe('0:20');
@@ -70,10 +70,10 @@ it('keeps a new name and time across a relaunch', async () => {
   await chooseItemAction('Skipping', 'Edit');
   await typeText('Name', 'Rope');
   await setFields({ duration: '300' });
-  await tap('Save');
+  await tapControl('Save');
   await relaunchApp(phone);
-  await tap('Library', 'tab');
-  await tap('Exercises', 'tab');
+  await tapControl('Library', 'tab');
+  await tapControl('Exercises', 'tab');
 
   expect(readItemLabels()[1]).toBe('Rope, 3:00 · 1 segment');
 });
@@ -87,7 +87,7 @@ it.each([
 
   await chooseItemAction('Skipping', 'Edit');
   await typeText('Name', name);
-  await tap('Save');
+  await tapControl('Save');
 
   expect(screen.getByText(expectedError)).toBeVisible();
   expect(screen.getByLabelText('Name').props.value).toBe(name);
@@ -109,9 +109,9 @@ it('leaves a workout alone when an exercise that it copied is deleted', async ()
   });
 
   await chooseItemAction('Wall sit', 'Delete');
-  await tap('Delete');
+  await tapControl('Delete');
   expect(readItemNames()).toEqual([]);
-  await tap('Workouts', 'tab');
+  await tapControl('Workouts', 'tab');
 
   expect(getControl('Legs, 1:30 · 1 segment')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, readRun, readText, tap } from '../../../test-support/app';
+import { advanceTime, readRun, readText, tapControl } from '../../../test-support/app';
 import type { FakePhone } from '../../../test-support/fakePhone';
 import { chooseItemAction, openLibrary } from '../../../test-support/library';
 import type { Workout } from '../../domain/library/libraryItem';
@@ -13,17 +13,17 @@ function readLastRunAt(phone: FakePhone, workoutId: string): string | null {
 /** Returns to the Library 20 s into "Bag rounds", which keeps running. */
 async function leaveBagRoundsRunning(): Promise<void> {
   const phone = await openLibrary();
-  await tap('Bag rounds');
-  await tap('Start');
+  await tapControl('Bag rounds');
+  await tapControl('Start');
   await advanceTime(phone, 20_000);
-  await tap('Leave timer');
-  await tap('Keep running');
+  await tapControl('Leave timer');
+  await tapControl('Keep running');
 }
 
 it('opens Run idle from a row', async () => {
   await openLibrary();
 
-  await tap('Bag rounds');
+  await tapControl('Bag rounds');
 
   expect(readRun()).toBe('READY 1/6 3:00');
 });
@@ -31,16 +31,16 @@ it('opens Run idle from a row', async () => {
 it('leaves lastRunAt unset while the run is idle', async () => {
   const phone = await openLibrary();
 
-  await tap('Bag rounds');
+  await tapControl('Bag rounds');
 
   expect(readLastRunAt(phone, 'bag-rounds')).toBeNull();
 });
 
 it('sets lastRunAt when the run starts', async () => {
   const phone = await openLibrary();
-  await tap('Bag rounds');
+  await tapControl('Bag rounds');
 
-  await tap('Start');
+  await tapControl('Start');
 
   expect(readLastRunAt(phone, 'bag-rounds')).toBe(new Date(2027, 0, 12, 18, 45).toISOString());
 });
@@ -48,16 +48,16 @@ it('sets lastRunAt when the run starts', async () => {
 it('returns to the run from the row of the workout that is running', async () => {
   await leaveBagRoundsRunning();
 
-  await tap('Bag rounds');
+  await tapControl('Bag rounds');
 
   expect(readRun()).toBe('WORK 1/6 2:40');
 });
 
 it('returns to the run from the favourite of the workout that is running', async () => {
   await leaveBagRoundsRunning();
-  await tap('Home', 'tab');
+  await tapControl('Home', 'tab');
 
-  await tap('Bag rounds');
+  await tapControl('Bag rounds');
 
   expect(readRun()).toBe('WORK 1/6 2:40');
 });
@@ -65,7 +65,7 @@ it('returns to the run from the favourite of the workout that is running', async
 it('asks before another workout replaces the run', async () => {
   await leaveBagRoundsRunning();
 
-  await tap('Open mat');
+  await tapControl('Open mat');
 
   expect(screen.getByText('Replace the current timer?')).toBeOnTheScreen();
 });
@@ -74,8 +74,8 @@ it('keeps a run going when its workout is deleted', async () => {
   await leaveBagRoundsRunning();
 
   await chooseItemAction('Bag rounds', 'Delete');
-  await tap('Delete');
-  await tap('Return to timer');
+  await tapControl('Delete');
+  await tapControl('Return to timer');
 
   expect(readText('run-time')).toBe('2:40');
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createExercise, generateLibrary } from '../../../dev/sampleLibrary';
-import { launchApp, tap, typeText } from '../../../test-support/app';
+import { launchApp, tapControl, typeText } from '../../../test-support/app';
 import type { FakePhone } from '../../../test-support/fakePhone';
 import {
   chooseItemAction,
@@ -28,7 +28,7 @@ async function openLargeLibrary(): Promise<FakePhone> {
 async function renameItem(name: string, newName: string): Promise<void> {
   await chooseItemAction(name, 'Edit');
   await typeText('Name', newName);
-  await tap('Save');
+  await tapControl('Save');
 }
 
 it('mounts 10 rows of 1,000 workouts', async () => {
@@ -55,7 +55,7 @@ it('draws at most 60 timeline bars for 1,000 segments', async () => {
 it('writes one key and renders one row for a star among 1,000 workouts', async () => {
   const phone = await openLargeLibrary();
 
-  await tap('Star Workout 3');
+  await tapControl('Star Workout 3');
 
   expect(phone.keyValueStore.writtenKeys).toEqual(['workout/workout-3']);
   expect(readRenderedRowIds()).toEqual(['workout-3']);
@@ -75,7 +75,7 @@ it('writes one key and renders one row for an edit among 1,000 exercises', async
     createExercise(`Drill ${index + 1}`, createCountdown(60), index),
   );
   const phone = await openLibrary({ workouts: [], exercises });
-  await tap('Exercises', 'tab');
+  await tapControl('Exercises', 'tab');
   rowRenders.mockClear();
 
   await renameItem('Drill 3', 'Wall sit');

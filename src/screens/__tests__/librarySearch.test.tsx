@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 
 import { generateLibrary } from '../../../dev/sampleLibrary';
-import { tap, typeText } from '../../../test-support/app';
+import { tapControl, typeText } from '../../../test-support/app';
 import { chooseItemAction, openLibrary, readItemNames } from '../../../test-support/library';
 
 async function searchWorkouts(query: string): Promise<void> {
@@ -31,7 +31,7 @@ it('says when nothing matches', async () => {
 it('restores the list when the search is cleared', async () => {
   await searchWorkouts('karate');
 
-  await tap('Clear search');
+  await tapControl('Clear search');
 
   expect(readItemNames()[0]).toBe('Workout 1');
 });
@@ -39,10 +39,10 @@ it('restores the list when the search is cleared', async () => {
 it('clears a search that would hide a new workout', async () => {
   await searchWorkouts('7');
 
-  await tap('Library options');
-  await tap('Browse templates');
-  await tap('Judo class');
-  await tap('Add to my workouts');
+  await tapControl('Library options');
+  await tapControl('Browse templates');
+  await tapControl('Judo class');
+  await tapControl('Add to my workouts');
 
   expect(readItemNames()[0]).toBe('Judo class');
 });
@@ -51,7 +51,7 @@ it('shows every row once a deletion removes the search field', async () => {
   await searchWorkouts('7');
 
   await chooseItemAction('Workout 7', 'Delete');
-  await tap('Delete');
+  await tapControl('Delete');
 
   expect(readItemNames()).toHaveLength(10);
 });
@@ -60,7 +60,7 @@ it('dismisses the keyboard when a result opens', async () => {
   await searchWorkouts('7');
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
 
-  await tap('Workout 7');
+  await tapControl('Workout 7');
 
   expect(dismissKeyboard).toHaveBeenCalled();
 });

@@ -10,7 +10,7 @@ import {
   relaunchApp,
   setFields,
   startMode,
-  tap,
+  tapControl,
   typeText,
 } from '../../../test-support/app';
 
@@ -31,11 +31,11 @@ describe('values', () => {
 
   it('shows Randori 7 × 4:00 with 0:45 rest again after a relaunch', async () => {
     const phone = await launchApp();
-    await tap('Randori');
+    await tapControl('Randori');
     await setFields({ rounds: '7', work: '400', rest: '45' });
 
     await relaunchApp(phone);
-    await tap('Randori, 7 × 4:00 · 0:45 rest');
+    await tapControl('Randori, 7 × 4:00 · 0:45 rest');
 
     expect(ROUND_FIELDS.map(readText)).toEqual(['7', '4:00', '0:45']);
   });
@@ -45,7 +45,7 @@ describe('values', () => {
     ['7', '0:07'],
   ])('takes the keys %s and one confirmation for %s', async (digits, expected) => {
     await launchApp();
-    await tap('Countdown');
+    await tapControl('Countdown');
 
     await setFields({ duration: digits });
 
@@ -54,11 +54,11 @@ describe('values', () => {
 
   it('names the range and keeps the entry when a time is out of range', async () => {
     await launchApp();
-    await tap('Countdown');
+    await tapControl('Countdown');
 
     await setFields({ duration: '9999' });
     expect(screen.getByText('Enter a time from 0:01 to 99:59.')).toBeOnTheScreen();
-    await tap('Delete digit');
+    await tapControl('Delete digit');
     await enterDigits('');
 
     expect(readText('field-duration')).toBe('10:39');
@@ -66,27 +66,27 @@ describe('values', () => {
 
   it('makes a stopwatch open again when its cap is turned off', async () => {
     await launchApp();
-    await tap('Stopwatch');
+    await tapControl('Stopwatch');
     await setFields({ cap: '500' });
 
-    await tap('Time cap');
-    await tap('Turn off');
+    await tapControl('Time cap');
+    await tapControl('Turn off');
 
     expect(readText('total-duration')).toBe('open');
   });
 
   it('updates the total on each step', async () => {
     await launchApp();
-    await tap('Randori');
+    await tapControl('Randori');
 
-    await tap('Increase rounds');
+    await tapControl('Increase rounds');
 
     expect(readText('total-duration')).toBe('35:00');
   });
 
   it('repeats a step while the button is held', async () => {
     await launchApp();
-    await tap('Randori');
+    await tapControl('Randori');
 
     fireEvent(getControl('Increase rounds'), 'longPress');
     act(() => jest.advanceTimersByTime(110));
@@ -109,9 +109,9 @@ describe('presets', () => {
     ['Interval', 'EMOM 10 × 1:00', ['10', '1:00', 'Off']],
   ])('fills %s from %s', async (modeName, presetName, expectedValues) => {
     await launchApp();
-    await tap(modeName);
+    await tapControl(modeName);
 
-    await tap(presetName);
+    await tapControl(presetName);
 
     expect(ROUND_FIELDS.map(readText)).toEqual(expectedValues);
     expect(getControl(presetName)).toBeSelected();
@@ -119,9 +119,9 @@ describe('presets', () => {
 
   it('offers common lengths for Countdown', async () => {
     await launchApp();
-    await tap('Countdown');
+    await tapControl('Countdown');
 
-    await tap('10:00');
+    await tapControl('10:00');
 
     expect(readText('field-duration')).toBe('10:00');
   });
@@ -129,30 +129,30 @@ describe('presets', () => {
 
 describe('sets and stations', () => {
   async function addStation(name: string): Promise<void> {
-    await tap('Add station');
+    await tapControl('Add station');
     await typeText('Name', name);
-    await tap('Save');
+    await tapControl('Save');
   }
 
   async function setUpCircuit() {
     const phone = await launchApp();
-    await tap('Interval');
+    await tapControl('Interval');
     await setFields({ work: '100', rest: '0' });
-    await tap('Sets and stations');
+    await tapControl('Sets and stations');
     await setFields({ sets: '3', 'set-rest': '100' });
     for (const name of ['Squats', 'Push-ups', 'Rows', 'Lunges', 'Plank']) await addStation(name);
-    await tap('Done');
+    await tapControl('Done');
     return phone;
   }
 
   it('totals 6 sets of 5 × 0:30 with 0:10 rest and 0:30 between sets as 21:30', async () => {
     await launchApp();
-    await tap('Interval');
+    await tapControl('Interval');
     await setFields({ work: '30', rest: '10' });
 
-    await tap('Sets and stations');
+    await tapControl('Sets and stations');
     await setFields({ sets: '6', 'set-rest': '30' });
-    await tap('Done');
+    await tapControl('Done');
 
     expect(readText('total-duration')).toBe('21:30');
   });
@@ -165,7 +165,7 @@ describe('sets and stations', () => {
 
   it('names the current and the next station when no rest separates them', async () => {
     const phone = await setUpCircuit();
-    await tap('Start');
+    await tapControl('Start');
 
     await advanceTime(phone, 60_000);
 
@@ -175,7 +175,7 @@ describe('sets and stations', () => {
 
   it('names the first station in the rest between sets, then counts the set', async () => {
     const phone = await setUpCircuit();
-    await tap('Start');
+    await tapControl('Start');
 
     await advanceTime(phone, 300_000);
     expect(screen.getByText('Up next: Squats')).toBeOnTheScreen();
@@ -188,25 +188,25 @@ describe('sets and stations', () => {
     await setUpCircuit();
     await setFields({ prep: '10' });
 
-    await tap('Start');
+    await tapControl('Start');
 
     expect(screen.getByText('Up next: Squats')).toBeOnTheScreen();
   });
 
   it('rests between sets as between rounds until set rest is changed', async () => {
     await launchApp();
-    await tap('Tabata');
-    await tap('Sets and stations');
+    await tapControl('Tabata');
+    await tapControl('Sets and stations');
 
-    await tap('Increase sets');
+    await tapControl('Increase sets');
 
     expect(readText('field-set-rest')).toBe('0:10');
   });
 
   it('rejects a station name of zero-width characters', async () => {
     await launchApp();
-    await tap('Tabata');
-    await tap('Sets and stations');
+    await tapControl('Tabata');
+    await tapControl('Sets and stations');
 
     await addStation('\u200B');
 
@@ -223,8 +223,8 @@ describe('sets and stations', () => {
 
   it('rejects a 41-character station name and keeps it', async () => {
     await launchApp();
-    await tap('Tabata');
-    await tap('Sets and stations');
+    await tapControl('Tabata');
+    await tapControl('Sets and stations');
 
     await addStation('x'.repeat(41));
 
@@ -234,11 +234,11 @@ describe('sets and stations', () => {
 
   it('matches the rounds to the stations on request', async () => {
     await setUpCircuit();
-    await tap('Sets and stations');
-    await tap('Remove Rows');
+    await tapControl('Sets and stations');
+    await tapControl('Remove Rows');
 
-    await tap('Use 4 rounds');
-    await tap('Done');
+    await tapControl('Use 4 rounds');
+    await tapControl('Done');
 
     expect(readText('field-rounds')).toBe('4');
   });

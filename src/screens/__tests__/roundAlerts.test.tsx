@@ -9,21 +9,21 @@ import {
   queryControl,
   relaunchApp,
   startMode,
-  tap,
+  tapControl,
 } from '../../../test-support/app';
 import { createFakePhone, type FakePhone } from '../../../test-support/fakePhone';
 
 async function finishCountdown(phone: FakePhone): Promise<void> {
   await startMode('Countdown');
   await advanceTime(phone, 60_000);
-  await tap('Close');
+  await tapControl('Close');
 }
 
 describe('Settings', () => {
   it('does not prompt until the switch is tapped', async () => {
     const phone = await launchApp();
 
-    await tap('Settings', 'tab');
+    await tapControl('Settings', 'tab');
 
     expect(getControl('Round alerts', 'switch')).not.toBeChecked();
     expect(phone.notifications.promptCount).toBe(0);
@@ -31,9 +31,9 @@ describe('Settings', () => {
 
   it('notifies at each phase end in the background once allowed', async () => {
     const phone = await launchApp();
-    await tap('Settings', 'tab');
-    await tap('Round alerts', 'switch');
-    await tap('Home', 'tab');
+    await tapControl('Settings', 'tab');
+    await tapControl('Round alerts', 'switch');
+    await tapControl('Home', 'tab');
     await startMode('Randori', { rounds: '2' });
 
     await moveToBackground(phone);
@@ -49,19 +49,19 @@ describe('Settings', () => {
     const phone = createFakePhone();
     phone.notifications.promptAnswer = 'denied';
     await launchApp(phone);
-    await tap('Settings', 'tab');
-    await tap('Round alerts', 'switch');
-    await tap('Not now');
+    await tapControl('Settings', 'tab');
+    await tapControl('Round alerts', 'switch');
+    await tapControl('Not now');
 
-    await tap('Open settings');
+    await tapControl('Open settings');
 
     expect(phone.systemSettings.openCount).toBe(1);
   });
 
   it('shows a permission that was revoked in the system settings', async () => {
     const phone = await launchApp();
-    await tap('Settings', 'tab');
-    await tap('Round alerts', 'switch');
+    await tapControl('Settings', 'tab');
+    await tapControl('Round alerts', 'switch');
     expect(getControl('Round alerts', 'switch')).toBeChecked();
 
     await moveToBackground(phone);
@@ -76,11 +76,11 @@ describe('Settings', () => {
   it('does not prompt while a timer runs', async () => {
     const phone = await launchApp();
     await startMode('Randori');
-    await tap('Leave timer');
-    await tap('Keep running');
-    await tap('Settings', 'tab');
+    await tapControl('Leave timer');
+    await tapControl('Keep running');
+    await tapControl('Settings', 'tab');
 
-    await tap('Round alerts', 'switch');
+    await tapControl('Round alerts', 'switch');
 
     expect(screen.getByText('Finish your timer first')).toBeOnTheScreen();
     expect(phone.notifications.promptCount).toBe(0);
@@ -100,8 +100,8 @@ describe('the card on Home', () => {
   it('turns round alerts on', async () => {
     await finishCountdown(await launchApp());
 
-    await tap('Turn on alerts');
-    await tap('Settings', 'tab');
+    await tapControl('Turn on alerts');
+    await tapControl('Settings', 'tab');
 
     expect(getControl('Round alerts', 'switch')).toBeChecked();
   });
@@ -109,7 +109,7 @@ describe('the card on Home', () => {
   it('never returns once dismissed', async () => {
     const phone = await launchApp();
     await finishCountdown(phone);
-    await tap('Not now');
+    await tapControl('Not now');
 
     await relaunchApp(phone);
     await finishCountdown(phone);

@@ -7,7 +7,7 @@ import {
   readText,
   setFields,
   startMode,
-  tap,
+  tapControl,
 } from '../../../test-support/app';
 
 it('acceptance check 2: a 0:05 countdown shows DONE and sounds after 5 s', async () => {
@@ -24,11 +24,11 @@ it('acceptance check 2: a 0:05 countdown shows DONE and sounds after 5 s', async
 
 it('acceptance check 3: Tabata shows WORK, REST, WORK and DONE in a total of 8 s', async () => {
   const phone = await launchApp();
-  await tap('Tabata');
+  await tapControl('Tabata');
   await setFields({ work: '3', rest: '2', rounds: '2' });
   expect(readText('total-duration')).toBe('0:08');
 
-  await tap('Start');
+  await tapControl('Start');
   expect(readRun()).toBe('WORK 1/2 0:03');
   await advanceTime(phone, 3000);
   expect(readRun()).toBe('REST 1/2 0:02');
@@ -44,7 +44,7 @@ it('acceptance check 4: "+10 s" at 0:30 shows 0:40', async () => {
   await startMode('Countdown');
   await advanceTime(phone, 30_000);
 
-  await tap('+10 s');
+  await tapControl('+10 s');
 
   expect(readText('run-time')).toBe('0:40');
 });

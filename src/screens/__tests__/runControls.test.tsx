@@ -9,7 +9,7 @@ import {
   readText,
   setWindowSize,
   startMode,
-  tap,
+  tapControl,
 } from '../../../test-support/app';
 import { launchWithRecords } from '../../../test-support/launchWithRecords';
 import { createCountdown, createRounds } from '../../../test-support/segments';
@@ -23,7 +23,7 @@ const CLASS_SEGMENTS = [
 
 async function startClass() {
   const phone = await launchWithRecords(createRunRecords(CLASS_SEGMENTS));
-  await tap('Start');
+  await tapControl('Start');
   return phone;
 }
 
@@ -52,7 +52,7 @@ describe('display', () => {
   it('holds the time and says PAUSED while paused', async () => {
     const phone = await startClass();
 
-    await tap('Pause');
+    await tapControl('Pause');
     await advanceTime(phone, 60_000);
 
     expect(readText('run-time')).toBe('8:00');
@@ -73,11 +73,11 @@ describe('reset and skip', () => {
   it('restores a run that was reset at minute 47 with one tap', async () => {
     const phone = await startClass();
     await advanceTime(phone, 47 * 60_000);
-    await tap('Reset');
+    await tapControl('Reset');
     expect(readRun()).toBe('READY 1/1 8:00');
     await advanceTime(phone, 4000);
 
-    await tap('Undo');
+    await tapControl('Undo');
 
     expect([readRun(), readText('run-elapsed')]).toEqual(['WORK 7/10 1:56', '47:04']);
   });
@@ -85,10 +85,10 @@ describe('reset and skip', () => {
   it('keeps the Undo after a double tap on Reset', async () => {
     const phone = await startClass();
     await advanceTime(phone, 60_000);
-    await tap('Reset');
-    await tap('Reset');
+    await tapControl('Reset');
+    await tapControl('Reset');
 
-    await tap('Undo');
+    await tapControl('Undo');
 
     expect(readRun()).toBe('WORK 1/1 7:00');
   });
@@ -96,23 +96,23 @@ describe('reset and skip', () => {
   it('undoes both skips of a double tap', async () => {
     const phone = await startClass();
     await advanceTime(phone, 200_000);
-    await tap('Skip segment');
+    await tapControl('Skip segment');
     await advanceTime(phone, 150);
-    await tap('Skip segment');
+    await tapControl('Skip segment');
 
-    await tap('Undo');
+    await tapControl('Undo');
 
     expect([readText('run-segment'), readText('run-time')]).toEqual(['1/3', '4:40']);
   });
 
   it('keeps a pause that followed the undone skip', async () => {
     const phone = await startClass();
-    await tap('Skip segment');
+    await tapControl('Skip segment');
     await advanceTime(phone, 2000);
-    await tap('Pause');
+    await tapControl('Pause');
     await advanceTime(phone, 5000);
 
-    await tap('Undo');
+    await tapControl('Undo');
 
     expect(readRun()).toBe('WORK 1/1 7:58');
     expect(getControl('Start')).toBeEnabled();
@@ -120,7 +120,7 @@ describe('reset and skip', () => {
 
   it('withdraws the Undo after 10 s', async () => {
     const phone = await startClass();
-    await tap('Skip segment');
+    await tapControl('Skip segment');
 
     await advanceTime(phone, 9999);
     expect(getControl('Undo')).toBeOnTheScreen();
@@ -131,11 +131,11 @@ describe('reset and skip', () => {
 
   it('still starts after Skip is tapped five times before Start', async () => {
     const phone = await launchWithRecords(createRunRecords(CLASS_SEGMENTS));
-    await tap('Reset');
-    for (let tapCount = 0; tapCount < 5; tapCount += 1) await tap('Skip segment');
+    await tapControl('Reset');
+    for (let tapCount = 0; tapCount < 5; tapCount += 1) await tapControl('Skip segment');
     expect(readRun()).toBe('READY 1/1 5:00');
 
-    await tap('Start');
+    await tapControl('Start');
     await advanceTime(phone, 1000);
 
     expect(readRun()).toBe('WORK 1/1 4:59');
@@ -155,7 +155,7 @@ describe('reset and skip', () => {
     await startMode('Stopwatch', { prep: '5' });
     await advanceTime(phone, 88_000);
 
-    await tap('Finish');
+    await tapControl('Finish');
 
     expect([readRun(), readText('run-elapsed')]).toEqual(['DONE 1/1 1:23', '1:28']);
   });
@@ -165,7 +165,7 @@ describe('reset and skip', () => {
     await startMode('Countdown');
     await advanceTime(phone, 60_000);
 
-    await tap('Run again');
+    await tapControl('Run again');
     await advanceTime(phone, 1000);
 
     expect(readRun()).toBe('WORK 1/1 0:59');
@@ -176,9 +176,9 @@ describe('mid-class controls', () => {
   it('moves to the next phase and back', async () => {
     await startClass();
 
-    await tap('Next phase');
+    await tapControl('Next phase');
     expect(readRun()).toBe('WORK 1/10 5:00');
-    await tap('Previous phase');
+    await tapControl('Previous phase');
 
     expect(readRun()).toBe('WORK 1/1 8:00');
   });
@@ -186,8 +186,8 @@ describe('mid-class controls', () => {
   it('jumps to a segment from the timeline', async () => {
     await startClass();
 
-    await tap('Segments');
-    await tap('Jump to segment 3, Cool-down');
+    await tapControl('Segments');
+    await tapControl('Jump to segment 3, Cool-down');
 
     expect(readText('run-segment')).toBe('3/3');
   });
@@ -195,8 +195,8 @@ describe('mid-class controls', () => {
   it('offers no control but the unlock while locked', async () => {
     await startClass();
 
-    await tap('Lock controls');
-    await tap('Unlock controls');
+    await tapControl('Lock controls');
+    await tapControl('Unlock controls');
 
     expect(screen.getAllByRole('button', { disabled: false })).toEqual([
       getControl('Unlock controls'),
@@ -205,7 +205,7 @@ describe('mid-class controls', () => {
 
   it.each(['longPress', 'accessibilityAction'])('unlocks on %s', async (eventName) => {
     await startClass();
-    await tap('Lock controls');
+    await tapControl('Lock controls');
 
     fireEvent(getControl('Unlock controls'), eventName);
 
@@ -215,10 +215,10 @@ describe('mid-class controls', () => {
   it('unlocks when the run ends', async () => {
     const phone = await launchApp();
     await startMode('Countdown');
-    await tap('Lock controls');
+    await tapControl('Lock controls');
     await advanceTime(phone, 60_000);
 
-    await tap('Close');
+    await tapControl('Close');
 
     expect(getControl('Home', 'tab')).toBeOnTheScreen();
   });
@@ -229,7 +229,7 @@ describe('landscape', () => {
     await startClass();
     setWindowSize(844, 390);
 
-    await tap('+1 min');
+    await tapControl('+1 min');
 
     expect([readRun(), readText('run-segment')]).toEqual(['WORK 1/1 9:00', '1/3']);
   });
@@ -238,8 +238,8 @@ describe('landscape', () => {
     await startClass();
     setWindowSize(844, 390);
 
-    await tap('More controls');
-    await tap('Next phase');
+    await tapControl('More controls');
+    await tapControl('Next phase');
 
     expect(readText('run-segment')).toBe('2/3');
   });

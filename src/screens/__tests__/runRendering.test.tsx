@@ -2,7 +2,7 @@ import { render } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
 import { App } from '../../../App';
-import { advanceTime, launchApp, settle, startMode } from '../../../test-support/app';
+import { advanceTime, flushUpdates, launchApp, startMode } from '../../../test-support/app';
 import { createFakePhone, startProcess } from '../../../test-support/fakePhone';
 import * as iconModule from '../../ui/Icon';
 import * as textModule from '../../ui/Text';
@@ -15,7 +15,7 @@ it('commits once, and runs one JS timer callback, in each second', async () => {
       <App services={startProcess(phone)} />
     </Profiler>,
   );
-  await settle();
+  await flushUpdates();
   await startMode('Tabata');
   onCommit.mockClear();
   phone.time.jsCallbackCount = 0;

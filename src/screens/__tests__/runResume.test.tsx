@@ -2,15 +2,15 @@ import { act } from '@testing-library/react-native';
 
 import {
   advanceTime,
+  flushUpdates,
   killApp,
   launchApp,
   moveToBackground,
   moveToForeground,
   readRun,
   readText,
-  settle,
   startMode,
-  tap,
+  tapControl,
 } from '../../../test-support/app';
 import type { FakePhone } from '../../../test-support/fakePhone';
 
@@ -34,7 +34,7 @@ it('opens Run on the same time after a kill while paused', async () => {
   const phone = await launchApp();
   await startMode('Randori');
   await advanceTime(phone, 78_000);
-  await tap('Pause');
+  await tapControl('Pause');
 
   await relaunchAfter(phone, 3_600_000);
 
@@ -54,14 +54,14 @@ it('shows DONE without a sound when the run ended while the app was killed', asy
 it('opens Run when a notification is tapped', async () => {
   const phone = await launchApp();
   await startMode('Randori');
-  await tap('Leave timer');
-  await tap('Keep running');
+  await tapControl('Leave timer');
+  await tapControl('Keep running');
   await moveToBackground(phone);
   await advanceTime(phone, 305_000);
 
   await moveToForeground(phone);
   act(() => phone.notifications.tap());
-  await settle();
+  await flushUpdates();
 
   expect(readRun()).toBe('REST 1/5 0:55');
 });

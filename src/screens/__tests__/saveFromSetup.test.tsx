@@ -6,7 +6,7 @@ import {
   launchApp,
   readText,
   setFields,
-  tap,
+  tapControl,
   typeText,
 } from '../../../test-support/app';
 import {
@@ -17,22 +17,22 @@ import {
 } from '../../../test-support/builder';
 
 async function saveAsExercise(name: string): Promise<void> {
-  await tap('Save as exercise');
+  await tapControl('Save as exercise');
   await typeText('Name', name);
-  await tap('Save');
+  await tapControl('Save');
 }
 
 async function openWorkoutPicker(library = createSampleLibrary()) {
   const phone = await launchAppWith(library);
-  await tap('Tabata');
-  await tap('Add to workout');
+  await tapControl('Tabata');
+  await tapControl('Add to workout');
   return phone;
 }
 
 describe('Save as exercise', () => {
   it('stores the entered values under the name and says so', async () => {
     const phone = await launchApp();
-    await tap('Randori');
+    await tapControl('Randori');
     await setFields({ work: '400', rounds: '7' });
 
     await saveAsExercise(' Shiai ');
@@ -45,7 +45,7 @@ describe('Save as exercise', () => {
 
   it('creates another exercise each time', async () => {
     const phone = await launchApp();
-    await tap('Randori');
+    await tapControl('Randori');
 
     await saveAsExercise('Light');
     await saveAsExercise('Hard');
@@ -59,7 +59,7 @@ describe('Save as exercise', () => {
     ['a duplicate', 'skipping', 'You already have an exercise with this name.'],
   ])('refuses %s name and keeps the text', async (_kind, name, expectedMessage) => {
     const phone = await launchAppWith(createSampleLibrary());
-    await tap('Randori');
+    await tapControl('Randori');
 
     await saveAsExercise(name);
 
@@ -72,10 +72,10 @@ describe('Save as exercise', () => {
 describe('Add to workout', () => {
   it('opens a new workout at once when none is saved', async () => {
     await launchApp();
-    await tap('Countdown');
+    await tapControl('Countdown');
     await setFields({ duration: '430' });
 
-    await tap('Add to workout');
+    await tapControl('Add to workout');
 
     expect(readSegmentNames()).toEqual(['Countdown']);
     expect(readText('total-duration')).toBe('4:30');
@@ -84,7 +84,7 @@ describe('Add to workout', () => {
   it('offers a new workout beside the saved ones', async () => {
     await openWorkoutPicker();
 
-    await tap('New workout');
+    await tapControl('New workout');
 
     expect(readSegmentNames()).toEqual(['Tabata']);
   });
@@ -92,30 +92,30 @@ describe('Add to workout', () => {
   it('appends the segment to the picked workout', async () => {
     await openWorkoutPicker();
 
-    await tap('Bag rounds');
+    await tapControl('Bag rounds');
 
     expect(readSegmentNames()).toEqual(['Heavy bag', 'Tabata']);
   });
 
   it('appends the same mode to one workout twice', async () => {
     await openWorkoutPicker();
-    await tap('Bag rounds');
-    await tap('Save');
-    await tap('Home', 'tab');
-    await tap('Tabata');
-    await tap('Add to workout');
+    await tapControl('Bag rounds');
+    await tapControl('Save');
+    await tapControl('Home', 'tab');
+    await tapControl('Tabata');
+    await tapControl('Add to workout');
 
-    await tap('Bag rounds');
+    await tapControl('Bag rounds');
 
     expect(readSegmentNames()).toEqual(['Heavy bag', 'Tabata', 'Tabata']);
   });
 
   it('treats the appended segment as an unsaved change', async () => {
     const phone = await openWorkoutPicker();
-    await tap('Bag rounds');
+    await tapControl('Bag rounds');
 
-    await tap('Back');
-    await tap('Discard');
+    await tapControl('Back');
+    await tapControl('Discard');
 
     expect(getControl('Add to workout')).toBeOnTheScreen();
     expect(phone.keyValueStore.writtenKeys).toEqual([]);
@@ -123,14 +123,14 @@ describe('Add to workout', () => {
 
   it("ends on the Library's Workouts list after Save, even when Exercises was open", async () => {
     await launchAppWith(createSampleLibrary());
-    await tap('Library', 'tab');
-    await tap('Exercises', 'tab');
-    await tap('Home', 'tab');
-    await tap('Tabata');
-    await tap('Add to workout');
-    await tap('Open mat');
+    await tapControl('Library', 'tab');
+    await tapControl('Exercises', 'tab');
+    await tapControl('Home', 'tab');
+    await tapControl('Tabata');
+    await tapControl('Add to workout');
+    await tapControl('Open mat');
 
-    await tap('Save');
+    await tapControl('Save');
 
     expect(getControl('Workouts', 'tab')).toBeSelected();
   });
@@ -145,7 +145,7 @@ describe('Add to workout', () => {
     await openWorkoutPicker(generateLibrary(1000, 1));
 
     await typeText('Search', '987');
-    await tap('Workout 987');
+    await tapControl('Workout 987');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Workout 987');
   });

@@ -1,4 +1,4 @@
-import { advanceTime, queryControl, startMode, tap } from '../../../test-support/app';
+import { advanceTime, queryControl, startMode, tapControl } from '../../../test-support/app';
 import type { FakePhone } from '../../../test-support/fakePhone';
 import { launchConnectedApp, takeCommands } from '../../../test-support/ledClock';
 import { openConnectedScoreboard, tapEach } from '../../../test-support/scoreboard';
@@ -30,11 +30,11 @@ it.each([
   'shows the time of a match that was left after %i ms',
   async (elapsedMs, names, expectedDisplay) => {
     const phone = await openConnectedScoreboard('Judo');
-    await tap('Start');
+    await tapControl('Start');
     await advanceTime(phone, elapsedMs);
     await tapEach(...names);
 
-    await tap('Scoreboard');
+    await tapControl('Scoreboard');
 
     expect(await readClock(phone)).toBe(expectedDisplay);
   },
@@ -44,16 +44,16 @@ it('shows the match time in place of a finished training run', async () => {
   const phone = await leaveCountdownRunning();
   await advanceTime(phone, 65_000);
 
-  await tap('Scoreboard');
-  await tap('Judo', 'tab');
+  await tapControl('Scoreboard');
+  await tapControl('Judo', 'tab');
 
   expect(await readClock(phone)).toBe('BOTH 240');
 });
 
 it('keeps a training run until 2 s after its end', async () => {
   const phone = await leaveCountdownRunning();
-  await tap('Scoreboard');
-  await tap('Judo', 'tab');
+  await tapControl('Scoreboard');
+  await tapControl('Judo', 'tab');
 
   await advanceTime(phone, 61_000);
 
@@ -67,7 +67,7 @@ it('sends only the score when a ready match gets one', async () => {
   const phone = await openConnectedScoreboard('Judo');
   takeCommands(phone);
 
-  await tap('Yuko for White');
+  await tapControl('Yuko for White');
 
   expect(takeCommands(phone)).toEqual(['SCORE 1 0 0 0 0 0']);
 });
@@ -75,7 +75,7 @@ it('sends only the score when a ready match gets one', async () => {
 it('leaves no banner for a match that is ready', async () => {
   await openConnectedScoreboard('Judo');
 
-  await tap('Leave scoreboard');
+  await tapControl('Leave scoreboard');
 
   expect(queryControl('Return to timer')).toBeNull();
 });

@@ -8,7 +8,7 @@ import {
   moveToBackground,
   queryControl,
   readText,
-  tap,
+  tapControl,
 } from '../../../test-support/app';
 import {
   readResult,
@@ -31,7 +31,7 @@ describe('a result', () => {
   it('is announced to a screen reader', async () => {
     await startMatch('Judo');
 
-    await tap('Ippon for Blue');
+    await tapControl('Ippon for Blue');
 
     expect(jest.spyOn(AccessibilityInfo, 'announceForAccessibility')).toHaveBeenLastCalledWith(
       'Blue wins, Ippon',
@@ -41,7 +41,7 @@ describe('a result', () => {
   it('disables scoring and the timer', async () => {
     await startMatch('Judo');
 
-    await tap('Ippon for Blue');
+    await tapControl('Ippon for Blue');
 
     for (const name of ['Yuko for White', 'Hold for White', 'Start']) {
       expect(getControl(name)).toBeDisabled();
@@ -66,7 +66,7 @@ describe('a result', () => {
 
   it('puts no Undo under a second tap on New match', async () => {
     await startMatch('Judo');
-    await tap('Ippon for Blue');
+    await tapControl('Ippon for Blue');
 
     fireEvent.press(getControl('New match'));
 
@@ -81,7 +81,7 @@ describe('golden score', () => {
     await advanceTime(phone, 240_000);
     expect(readTimer()).toBe('0:00 Level at time');
 
-    await tap('Start golden score');
+    await tapControl('Start golden score');
     await advanceTime(phone, 12_000);
 
     expect(readTimer()).toBe('0:12 Golden score');
@@ -101,7 +101,7 @@ describe('a hold', () => {
   it('shows its holder, its seconds and the score that it has earned', async () => {
     const phone = await startMatch('Judo');
 
-    await tap('Hold for White');
+    await tapControl('Hold for White');
     await advanceTime(phone, 7000);
 
     expect(['hold-status', 'hold-time'].map(readText)).toEqual(['Hold · White', '7']);
@@ -110,20 +110,20 @@ describe('a hold', () => {
 
   it('moves to the other side with its time', async () => {
     const phone = await startMatch('Judo');
-    await tap('Hold for White');
+    await tapControl('Hold for White');
     await advanceTime(phone, 7000);
 
-    await tap('Move hold to Blue');
+    await tapControl('Move hold to Blue');
 
     expect(['hold-status', 'hold-time'].map(readText)).toEqual(['Hold · Blue', '7']);
   });
 
   it('leaves its highest score when it ends', async () => {
     const phone = await startMatch('Judo');
-    await tap('Hold for Blue');
+    await tapControl('Hold for Blue');
     await advanceTime(phone, 12_000);
 
-    await tap('End hold for Blue');
+    await tapControl('End hold for Blue');
 
     expect([readScores(), screen.queryByTestId('hold-time')]).toEqual(['000-010', null]);
   });
@@ -139,7 +139,7 @@ describe('a hold', () => {
 
   it('sounds its win past 0:00 in the background, and then releases the audio', async () => {
     const phone = await startMatch('Judo', 235_000);
-    await tap('Hold for White');
+    await tapControl('Hold for White');
     await moveToBackground(phone);
 
     await advanceTime(phone, 19_000);
@@ -157,7 +157,7 @@ describe('correcting the time', () => {
     await tapEach('Pause', 'Correct time');
 
     await enterDigits('300');
-    await tap('Start');
+    await tapControl('Start');
     await advanceTime(phone, 1000);
 
     expect(readTimer()).toBe('2:59 Running');

@@ -4,11 +4,11 @@ import { Profiler } from 'react';
 import { App } from '../../../App';
 import {
   advanceTime,
+  flushUpdates,
   getControl,
   readText,
   setWindowSize,
-  settle,
-  tap,
+  tapControl,
 } from '../../../test-support/app';
 import { createFakePhone, startProcess } from '../../../test-support/fakePhone';
 import {
@@ -29,7 +29,7 @@ describe.each([
     const phone = await startMatch('Judo');
 
     setWindowSize(width, height);
-    await tap('Yuko for Blue');
+    await tapControl('Yuko for Blue');
     await advanceTime(phone, 1000);
 
     expect([readScores(), readTimer()]).toEqual(['000-001', '3:59 Running']);
@@ -84,7 +84,7 @@ describe('a tick', () => {
 
   it("renders only the time and the hold's seconds during a hold", async () => {
     const phone = await startMatch('Judo');
-    await tap('Hold for White');
+    await tapControl('Hold for White');
 
     expect(await listRenderedTexts(() => advanceTime(phone, 1000))).toEqual([
       'match-time',
@@ -100,11 +100,11 @@ describe('a tick', () => {
         <App services={startProcess(phone)} />
       </Profiler>,
     );
-    await settle();
-    await settle();
-    await tap('Scoreboard');
-    await tap('Judo', 'tab');
-    await tap('Start');
+    await flushUpdates();
+    await flushUpdates();
+    await tapControl('Scoreboard');
+    await tapControl('Judo', 'tab');
+    await tapControl('Start');
     onCommit.mockClear();
 
     for (let stepCount = 0; stepCount < 50; stepCount++) await advanceTime(phone, 100);

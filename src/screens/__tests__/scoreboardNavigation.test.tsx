@@ -8,7 +8,7 @@ import {
   readRun,
   relaunchApp,
   startMode,
-  tap,
+  tapControl,
 } from '../../../test-support/app';
 import type { FakePhone } from '../../../test-support/fakePhone';
 import {
@@ -33,7 +33,7 @@ describe('leaving', () => {
     await tapEach('Yuko for Blue', 'Leave scoreboard', 'Keep running');
 
     await advanceTime(phone, 10_000);
-    await tap('Return to timer');
+    await tapControl('Return to timer');
 
     expect([readScores(), readTimer()]).toEqual(['000-001', '3:40 Running']);
   });
@@ -55,14 +55,14 @@ describe('leaving', () => {
 
     await tapEach('Leave scoreboard', 'Stop timer');
     expect(queryControl('Return to timer')).toBeNull();
-    await tap('Scoreboard');
+    await tapControl('Scoreboard');
 
     expect(readTimer()).toBe('3:50 Paused');
   });
 
   it('asks about a hold that runs past 0:00, and Stop timer pauses it', async () => {
     const phone = await startMatch('Judo', 238_000);
-    await tap('Hold for White');
+    await tapControl('Hold for White');
     await advanceTime(phone, 3000);
 
     await tapEach('Leave scoreboard', 'Stop timer', 'Scoreboard');
@@ -107,7 +107,7 @@ describe('leaving', () => {
 
 it('reopens on a running match after a relaunch', async () => {
   const phone = await startMatch('Judo', 10_000);
-  await tap('Waza-ari for White');
+  await tapControl('Waza-ari for White');
 
   await relaunchApp(phone);
 
@@ -134,7 +134,7 @@ describe('with a Randori running', () => {
   it('pauses it from Points', async () => {
     await openOverRandori();
 
-    await tap('Pause');
+    await tapControl('Pause');
 
     expect(readTimer()).toBe('4:50 WORK · Round 1/5 · Paused');
   });
@@ -149,7 +149,7 @@ describe('with a Randori running', () => {
 
   it("leaves it running when a sport's question about replacing it is cancelled", async () => {
     await openOverRandori();
-    await tap('Judo', 'tab');
+    await tapControl('Judo', 'tab');
 
     await tapEach('Start', 'Cancel', 'Leave scoreboard');
 
@@ -158,7 +158,7 @@ describe('with a Randori running', () => {
 
   it("replaces it with a sport's timer once that is confirmed", async () => {
     await openOverRandori();
-    await tap('Judo', 'tab');
+    await tapControl('Judo', 'tab');
 
     await tapEach('Start', 'Replace timer');
 

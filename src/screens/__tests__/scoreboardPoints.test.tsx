@@ -6,7 +6,7 @@ import {
   getControl,
   readText,
   relaunchApp,
-  tap,
+  tapControl,
   typeText,
 } from '../../../test-support/app';
 import {
@@ -23,7 +23,7 @@ describe('scoring', () => {
     await openScoreboard();
 
     await tapEach('Add point to Red', 'Add point to Red', 'Add point to Blue');
-    await tap('Remove point from Blue');
+    await tapControl('Remove point from Blue');
 
     expect(readScores()).toBe('2-0');
   });
@@ -31,7 +31,7 @@ describe('scoring', () => {
   it('counts penalties apart from the score', async () => {
     await openScoreboard();
 
-    await tap('Add penalty to Blue');
+    await tapControl('Add penalty to Blue');
 
     expect(screen.getByLabelText('Blue, Penalties 1')).toBeOnTheScreen();
     expect(readScores()).toBe('0-0');
@@ -56,7 +56,7 @@ describe('scoring', () => {
     await openScoreboard();
     await tapEach('Add point to Red', 'Add point to Blue');
 
-    await tap('Undo point for Blue');
+    await tapControl('Undo point for Blue');
 
     expect(readScores()).toBe('1-0');
     expect(screen.getByText('point for Red')).toBeOnTheScreen();
@@ -92,9 +92,9 @@ describe('scoring', () => {
 describe('renaming a side', () => {
   async function renameRed(name: string): Promise<void> {
     await openScoreboard();
-    await tap('Rename Red');
+    await tapControl('Rename Red');
     await typeText('Name', name);
-    await tap('Save');
+    await tapControl('Save');
   }
 
   it('renames its buttons too', async () => {
@@ -124,10 +124,10 @@ describe('renaming a side', () => {
 describe('the optional timer', () => {
   it('counts down once it has a time', async () => {
     const phone = await openScoreboard();
-    await tap('Add timer');
+    await tapControl('Add timer');
     await enterDigits('200');
 
-    await tap('Start');
+    await tapControl('Start');
     await advanceTime(phone, 5000);
 
     expect(readTimer()).toBe('1:55 Running');
@@ -135,7 +135,7 @@ describe('the optional timer', () => {
 
   it('can be turned off again', async () => {
     await openScoreboard();
-    await tap('Add timer');
+    await tapControl('Add timer');
     await enterDigits('200');
 
     await tapEach('Match time', 'Turn off');
@@ -147,20 +147,20 @@ describe('the optional timer', () => {
 describe('changing the rule set', () => {
   it('keeps the scores when the question is cancelled', async () => {
     await openScoreboard();
-    await tap('Add point to Red');
+    await tapControl('Add point to Red');
 
-    await tap('Judo', 'tab');
-    await tap('Cancel');
+    await tapControl('Judo', 'tab');
+    await tapControl('Cancel');
 
     expect(readScores()).toBe('1-0');
   });
 
   it('starts a new match when the question is confirmed', async () => {
     await openScoreboard();
-    await tap('Add point to Red');
+    await tapControl('Add point to Red');
 
-    await tap('Judo', 'tab');
-    await tap('Change rules');
+    await tapControl('Judo', 'tab');
+    await tapControl('Change rules');
 
     expect([readScores(), readTimer()]).toEqual(['000-000', '4:00 Ready']);
   });
@@ -170,7 +170,7 @@ describe('the LED clock', () => {
   it('shows a score within 2 s', async () => {
     const phone = await openConnectedScoreboard();
 
-    await tap('Add point to Red');
+    await tapControl('Add point to Red');
     await advanceTime(phone, 2000);
 
     expect(phone.clockLink.getDisplay()).toMatchObject({
@@ -181,9 +181,9 @@ describe('the LED clock', () => {
 
   it('gets every score again after a reconnect', async () => {
     const phone = await openConnectedScoreboard();
-    await tap('Add point to Red');
+    await tapControl('Add point to Red');
     act(() => phone.clockLink.setSwitches({ isPowered: false }));
-    await tap('Add penalty to Blue');
+    await tapControl('Add penalty to Blue');
     expect(readText('clock-status')).toBe('Reconnecting');
 
     phone.clockLink.setSwitches({ isPowered: true });
@@ -197,17 +197,17 @@ it('keeps the screen awake only while it is open', async () => {
   const phone = await openScoreboard();
   expect(phone.isScreenKeptAwake).toBe(true);
 
-  await tap('Leave scoreboard');
+  await tapControl('Leave scoreboard');
 
   expect(phone.isScreenKeptAwake).toBe(false);
 });
 
 it('keeps the scores through a relaunch', async () => {
   const phone = await openScoreboard();
-  await tap('Add point to Blue');
+  await tapControl('Add point to Blue');
 
   await relaunchApp(phone);
-  await tap('Scoreboard');
+  await tapControl('Scoreboard');
 
   expect(readScores()).toBe('0-1');
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, enterDigits, tap } from '../../../test-support/app';
+import { advanceTime, enterDigits, tapControl } from '../../../test-support/app';
 import {
   openScoreboard,
   readResult,
@@ -110,7 +110,7 @@ describe('with a screen reader', () => {
   it("reads judo's columns by name", async () => {
     await openScoreboard('Judo');
 
-    await tap('Waza-ari for White');
+    await tapControl('Waza-ari for White');
 
     expect(screen.getByLabelText('White, Ippon 0, Waza-ari 1, Yuko 0')).toBeOnTheScreen();
   });

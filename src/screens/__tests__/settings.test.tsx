@@ -9,18 +9,18 @@ import {
   relaunchApp,
   setFields,
   startMode,
-  tap,
+  tapControl,
 } from '../../../test-support/app';
 import { createFakePhone, type FakePhone } from '../../../test-support/fakePhone';
 
 async function openSettings(): Promise<FakePhone> {
   const phone = await launchApp();
-  await tap('Settings', 'tab');
+  await tapControl('Settings', 'tab');
   return phone;
 }
 
 async function runCountdown(phone: FakePhone): Promise<void> {
-  await tap('Home', 'tab');
+  await tapControl('Home', 'tab');
   await startMode('Countdown');
   await advanceTime(phone, 60_000);
 }
@@ -38,7 +38,7 @@ describe('cues', () => {
   it('only vibrates with Beeps off', async () => {
     const phone = await openSettings();
 
-    await tap('Beeps', 'switch');
+    await tapControl('Beeps', 'switch');
     await runCountdown(phone);
 
     expect([phone.audioOutput.playedCues, phone.haptics.vibratedCues]).toEqual([[], ALL_CUES]);
@@ -47,7 +47,7 @@ describe('cues', () => {
   it('only sounds with Vibration off', async () => {
     const phone = await openSettings();
 
-    await tap('Vibration', 'switch');
+    await tapControl('Vibration', 'switch');
     await runCountdown(phone);
 
     expect([phone.audioOutput.playedCues, phone.haptics.vibratedCues]).toEqual([ALL_CUES, []]);
@@ -56,9 +56,9 @@ describe('cues', () => {
   it('warns at the chosen time, without a 3-2-1 countdown when that is off', async () => {
     const phone = await openSettings();
 
-    await tap('3-2-1 countdown', 'switch');
-    await tap('Warning before the end');
-    await tap('30 s');
+    await tapControl('3-2-1 countdown', 'switch');
+    await tapControl('Warning before the end');
+    await tapControl('30 s');
     await runCountdown(phone);
 
     expect(phone.audioOutput.playTimesMs).toEqual([0, 30_000, 60_000]);
@@ -67,8 +67,8 @@ describe('cues', () => {
   it('says the round with Announcements on', async () => {
     const phone = await openSettings();
 
-    await tap('Announcements', 'switch');
-    await tap('Home', 'tab');
+    await tapControl('Announcements', 'switch');
+    await tapControl('Home', 'tab');
     await startMode('Randori');
     await advanceTime(phone, 2000);
 
@@ -77,10 +77,10 @@ describe('cues', () => {
 
   it('plays each of the six sounds on request', async () => {
     const phone = await openSettings();
-    await tap('Try the sounds');
+    await tapControl('Try the sounds');
 
     for (const name of ['Work', 'Rest', 'New segment', 'Warning', '3-2-1', 'Finish'])
-      await tap(name);
+      await tapControl(name);
 
     expect(phone.audioOutput.playedCues).toEqual([
       'workStart',
@@ -96,35 +96,35 @@ describe('cues', () => {
 it("applies the default prep to every mode's next setup", async () => {
   await openSettings();
 
-  await tap('Default prep countdown');
+  await tapControl('Default prep countdown');
   await enterDigits('15');
-  await tap('Home', 'tab');
-  await tap('Tabata');
+  await tapControl('Home', 'tab');
+  await tapControl('Tabata');
 
   expect(readText('field-prep')).toBe('0:15');
 });
 
 it("keeps a mode's own prep when the default prep is confirmed unchanged", async () => {
   await launchApp();
-  await tap('Randori');
+  await tapControl('Randori');
   await setFields({ prep: '15' });
-  await tap('Back');
-  await tap('Settings', 'tab');
+  await tapControl('Back');
+  await tapControl('Settings', 'tab');
 
-  await tap('Default prep countdown');
+  await tapControl('Default prep countdown');
   await enterDigits('');
-  await tap('Home', 'tab');
-  await tap('Randori');
+  await tapControl('Home', 'tab');
+  await tapControl('Randori');
 
   expect(readText('field-prep')).toBe('0:15');
 });
 
 it('keeps a setting across a relaunch', async () => {
   const phone = await openSettings();
-  await tap('Beeps', 'switch');
+  await tapControl('Beeps', 'switch');
 
   await relaunchApp(phone);
-  await tap('Settings', 'tab');
+  await tapControl('Settings', 'tab');
 
   expect(getControl('Beeps', 'switch')).not.toBeChecked();
 });
@@ -132,7 +132,7 @@ it('keeps a setting across a relaunch', async () => {
 describe('Clock mode', () => {
   it("reads the phone's clock every second", async () => {
     const phone = await launchApp();
-    await tap('Clock');
+    await tapControl('Clock');
 
     phone.time.stepWallTime(3_600_000);
     await advanceTime(phone, 1000);
@@ -143,7 +143,7 @@ describe('Clock mode', () => {
   it("defaults to the phone's 12-hour format", async () => {
     await launchApp({ ...createFakePhone(), uses24HourClock: false });
 
-    await tap('Clock');
+    await tapControl('Clock');
 
     expect(readText('time-of-day')).toBe('6:45');
     expect(screen.getByText('PM')).toBeOnTheScreen();
@@ -152,9 +152,9 @@ describe('Clock mode', () => {
   it('follows the clock format setting', async () => {
     await openSettings();
 
-    await tap('12 h', 'tab');
-    await tap('Home', 'tab');
-    await tap('Clock');
+    await tapControl('12 h', 'tab');
+    await tapControl('Home', 'tab');
+    await tapControl('Clock');
 
     expect(readText('time-of-day')).toBe('6:45');
   });
@@ -162,9 +162,9 @@ describe('Clock mode', () => {
   it('keeps the screen awake while it is open', async () => {
     const phone = await launchApp();
 
-    await tap('Clock');
+    await tapControl('Clock');
     expect(phone.isScreenKeptAwake).toBe(true);
-    await tap('Leave clock');
+    await tapControl('Leave clock');
 
     expect(phone.isScreenKeptAwake).toBe(false);
   });

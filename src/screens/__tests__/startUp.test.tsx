@@ -3,12 +3,12 @@ import { render, screen } from '@testing-library/react-native';
 import { App } from '../../../App';
 import {
   advanceTime,
+  flushUpdates,
   getControl,
   launchApp,
   readRun,
-  settle,
   startMode,
-  tap,
+  tapControl,
 } from '../../../test-support/app';
 import { createFakePhone, startProcess } from '../../../test-support/fakePhone';
 import * as runLabels from '../../domain/run/runLabels';
@@ -23,11 +23,11 @@ it('keeps the splash, and renders no screen, until stored data is loaded', async
   let finishListing = (_keys: string[]) => {};
   phone.keyValueStore.getAllKeys = () => new Promise((resolve) => (finishListing = resolve));
   render(<App services={startProcess(phone)} />);
-  await settle();
+  await flushUpdates();
   expect([phone.isSplashVisible, screen.queryAllByRole('button')]).toEqual([true, []]);
 
   finishListing([]);
-  await settle();
+  await flushUpdates();
 
   expect(phone.isSplashVisible).toBe(false);
   expect(getControl('Randori')).toBeOnTheScreen();
@@ -40,8 +40,8 @@ it('starts again from the recovery screen after a failed start', async () => {
   await launchApp(phone);
   expect(phone.isSplashVisible).toBe(false);
 
-  await tap('Try again');
-  await settle();
+  await tapControl('Try again');
+  await flushUpdates();
 
   expect(getControl('Randori')).toBeOnTheScreen();
 });
@@ -57,7 +57,7 @@ it('keeps the timer running through a rendering error', async () => {
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
   formatRound.mockRestore();
 
-  await tap('Try again');
+  await tapControl('Try again');
 
   expect(readRun()).toBe('REST 1/5 0:55');
   expect(phone.audioOutput.playedCues).toContain('restStart');

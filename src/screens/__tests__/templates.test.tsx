@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { getControl, readText, settle, tap } from '../../../test-support/app';
+import { flushUpdates, getControl, readText, tapControl } from '../../../test-support/app';
 import type { FakePhone } from '../../../test-support/fakePhone';
 import {
   EMPTY_LIBRARY,
@@ -11,15 +11,15 @@ import {
 
 async function previewStationCircuit(): Promise<FakePhone> {
   const phone = await openLibrary(EMPTY_LIBRARY);
-  await tap('Browse templates');
-  await tap('Station circuit');
+  await tapControl('Browse templates');
+  await tapControl('Station circuit');
   return phone;
 }
 
 it('lists six templates', async () => {
   await openLibrary(EMPTY_LIBRARY);
 
-  await tap('Browse templates');
+  await tapControl('Browse templates');
 
   expect(screen.getAllByRole('button', { name: /segments/ })).toHaveLength(6);
 });
@@ -41,7 +41,7 @@ it('stores nothing for a preview', async () => {
 it('adds a copy and shows it in the Library', async () => {
   await previewStationCircuit();
 
-  await tap('Add to my workouts');
+  await tapControl('Add to my workouts');
 
   expect(readItemLabels()).toEqual(['Station circuit, 31:30 · 3 segments']);
   expect(screen.getByText('Added Station circuit')).toBeOnTheScreen();
@@ -55,20 +55,20 @@ it('adds one copy for a double tap', async () => {
     fireEvent.press(button);
     fireEvent.press(button);
   });
-  await settle();
+  await flushUpdates();
 
   expect(readItemNames()).toEqual(['Station circuit']);
 });
 
 it('numbers a second copy, and selects Workouts to show it', async () => {
   await previewStationCircuit();
-  await tap('Add to my workouts');
-  await tap('Exercises', 'tab');
+  await tapControl('Add to my workouts');
+  await tapControl('Exercises', 'tab');
 
-  await tap('Library options');
-  await tap('Browse templates');
-  await tap('Station circuit');
-  await tap('Add to my workouts');
+  await tapControl('Library options');
+  await tapControl('Browse templates');
+  await tapControl('Station circuit');
+  await tapControl('Add to my workouts');
 
   expect(readItemNames()).toEqual(['Station circuit (2)', 'Station circuit']);
 });

@@ -6,7 +6,7 @@ import {
   createWorkout,
   generateLibrary,
 } from '../../../dev/sampleLibrary';
-import { getControl, tap } from '../../../test-support/app';
+import { getControl, tapControl } from '../../../test-support/app';
 import type { FakePhone } from '../../../test-support/fakePhone';
 import {
   chooseItemAction,
@@ -24,8 +24,8 @@ const WALL_SIT = createExercise('Wall sit', createCountdown(90));
 
 async function pickFile(phone: FakePhone, text: string | null): Promise<void> {
   phone.fileExchange.pickedText = text;
-  await tap('Library options');
-  await tap('Import from a file');
+  await tapControl('Library options');
+  await tapControl('Import from a file');
 }
 
 async function previewImport(saved: Partial<Library>, incoming: Partial<Library>) {
@@ -50,8 +50,8 @@ describe('export', () => {
   it('shares the whole library from the header menu', async () => {
     const phone = await openLibrary({ workouts: [SHORT_JUDO], exercises: [WALL_SIT] });
 
-    await tap('Library options');
-    await tap('Export library');
+    await tapControl('Library options');
+    await tapControl('Export library');
 
     expect(readSharedLibrary(phone)).toMatchObject({
       workouts: [{ name: 'Judo' }],
@@ -62,7 +62,7 @@ describe('export', () => {
   it('is disabled for an empty library', async () => {
     await openLibrary(EMPTY_LIBRARY);
 
-    await tap('Library options');
+    await tapControl('Library options');
 
     expect(getControl('Export library')).toBeDisabled();
   });
@@ -80,8 +80,8 @@ describe('export', () => {
     const phone = await openLibrary();
     phone.fileExchange.isRejecting = true;
 
-    await tap('Library options');
-    await tap('Export library');
+    await tapControl('Library options');
+    await tapControl('Export library');
 
     expect(screen.getByText(/^Couldn't share the file/)).toBeOnTheScreen();
   });
@@ -110,7 +110,7 @@ describe('import', () => {
   it('keeps both workouts when the name already exists', async () => {
     await previewImport({ workouts: [SHORT_JUDO] }, { workouts: [LONG_JUDO] });
 
-    await tap('Import');
+    await tapControl('Import');
 
     expect(readItemLabels()).toEqual(['Judo, 1:00 · 1 segment', 'Judo (2), 2:00 · 1 segment']);
   });
@@ -118,7 +118,7 @@ describe('import', () => {
   it('confirms what it added', async () => {
     await previewImport({}, createSampleLibrary());
 
-    await tap('Import');
+    await tapControl('Import');
 
     expect(screen.getByText('Imported 4 workouts and 3 exercises')).toBeOnTheScreen();
   });
@@ -126,7 +126,7 @@ describe('import', () => {
   it('selects Exercises when it added only exercises', async () => {
     await previewImport({}, { exercises: [WALL_SIT] });
 
-    await tap('Import');
+    await tapControl('Import');
 
     expect(readItemLabels()).toEqual(['Wall sit, 1:30 · 1 segment']);
   });
@@ -134,7 +134,7 @@ describe('import', () => {
   it('stores nothing when the preview is closed', async () => {
     const phone = await previewImport({}, { workouts: [SHORT_JUDO] });
 
-    await tap('Close');
+    await tapControl('Close');
 
     expect(phone.keyValueStore.writtenKeys).toEqual([]);
   });

@@ -15,7 +15,7 @@ async function startStoredJudoMatch(): Promise<MatchFixture> {
 }
 
 /** Kills the app, and launches it `gapMs` later. */
-async function relaunch(fixture: MatchFixture, gapMs = 0): Promise<MatchFixture> {
+async function relaunchApp(fixture: MatchFixture, gapMs = 0): Promise<MatchFixture> {
   await fixture.time.advance(0);
   const launchAt = fixture.timeSource.getNowMs() + gapMs;
   const core = await createCoreFixture(fixture.keyValueStore);
@@ -33,7 +33,7 @@ describe('the stored match', () => {
     fixture.actions.swapSides();
     fixture.actions.declareWinner('left');
 
-    const { getMatch } = await relaunch(fixture);
+    const { getMatch } = await relaunchApp(fixture);
 
     expect(getMatch()).toEqual(fixture.getMatch());
   });
@@ -43,7 +43,7 @@ describe('the stored match', () => {
     fixture.actions.startHold('left');
     await fixture.time.advance(3000);
 
-    const { time, getBoard } = await relaunch(fixture, 4000);
+    const { time, getBoard } = await relaunchApp(fixture, 4000);
     await time.advance(1000);
 
     expect(getBoard().hold).toEqual({ side: 'left', elapsedSec: 8, isRunning: true });
@@ -54,7 +54,7 @@ describe('the stored match', () => {
     fixture.time.stepWallTime(-6000);
     fixture.actions.startHold('left');
 
-    const { getBoard } = await relaunch(fixture);
+    const { getBoard } = await relaunchApp(fixture);
 
     expect(getBoard().hold?.elapsedSec).toBe(6);
   });
@@ -64,7 +64,7 @@ describe('the stored match', () => {
     fixture.time.stepWallTime(3_600_000);
     fixture.actions.startHold('left');
 
-    const { time, getBoard } = await relaunch(fixture);
+    const { time, getBoard } = await relaunchApp(fixture);
     await time.advance(2000);
 
     expect(getBoard().hold?.elapsedSec).toBe(2);
@@ -75,7 +75,7 @@ describe('the stored match', () => {
     await fixture.time.advance(10_000);
     fixture.actions.startHold('left');
 
-    const { audioOutput, getOutcome, getTimer } = await relaunch(fixture, 600_000);
+    const { audioOutput, getOutcome, getTimer } = await relaunchApp(fixture, 600_000);
 
     expect([getOutcome(), getTimer().displaySec, audioOutput.playedCues]).toEqual([
       'White: Ippon',
@@ -88,7 +88,7 @@ describe('the stored match', () => {
     const fixture = await startStoredJudoMatch();
     fixture.actions.addScore('right', 'yuko');
 
-    const { audioOutput, getOutcome } = await relaunch(fixture, 240_500);
+    const { audioOutput, getOutcome } = await relaunchApp(fixture, 240_500);
 
     expect([getOutcome(), audioOutput.playedCues]).toEqual(['Blue: Yuko', []]);
   });
@@ -107,7 +107,7 @@ describe('the stored match', () => {
     const fixture = await createMatchFixture('points');
     for (let tapIndex = 0; tapIndex < 999; tapIndex += 1) fixture.actions.addScore('left', 'point');
 
-    const { keyValueStore, getBoard } = await relaunch(fixture);
+    const { keyValueStore, getBoard } = await relaunchApp(fixture);
 
     expect(getBoard().left.score).toBe(999);
     expect(keyValueStore.values.get('match')?.length).toBeLessThan(8000);

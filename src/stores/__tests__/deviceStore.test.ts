@@ -11,7 +11,7 @@ async function returnToForeground({ time, appLifecycle }: ClockFixture): Promise
   await time.advance(1000);
 }
 
-async function relaunch({ time, keyValueStore }: ClockFixture): Promise<ClockFixture> {
+async function relaunchApp({ time, keyValueStore }: ClockFixture): Promise<ClockFixture> {
   await time.advance(1000);
   const fixture = await createClockFixture(keyValueStore);
   await fixture.time.advance(1000);
@@ -110,7 +110,7 @@ describe('remembered clock', () => {
     fixture.deviceStore.getState().setBrightness(3);
     fixture.deviceStore.getState().setBuzzer(false);
 
-    const { clockLink, deviceStore } = await relaunch(fixture);
+    const { clockLink, deviceStore } = await relaunchApp(fixture);
 
     expect(deviceStore.getState().device).toMatchObject({ name: 'Main hall', firmware: '1.0.0' });
     expect(clockLink.getDisplay()).toMatchObject({ brightness: 3, buzzer: false });
@@ -161,7 +161,7 @@ describe('remembered clock', () => {
     await returnToForeground(fixture);
 
     expect(fixture.getStatus()).toBe('disconnected');
-    expect((await relaunch(fixture)).getStatus()).toBe('disconnected');
+    expect((await relaunchApp(fixture)).getStatus()).toBe('disconnected');
   });
 
   it.each([
@@ -174,7 +174,7 @@ describe('remembered clock', () => {
 
     fixture.deviceStore.getState().disconnect();
 
-    expect((await relaunch(fixture)).getStatus()).toBe('connected');
+    expect((await relaunchApp(fixture)).getStatus()).toBe('connected');
   });
 
   it('connects at launch again once the user has reconnected', async () => {
@@ -183,7 +183,7 @@ describe('remembered clock', () => {
 
     await fixture.deviceStore.getState().retry();
 
-    expect((await relaunch(fixture)).getStatus()).toBe('connected');
+    expect((await relaunchApp(fixture)).getStatus()).toBe('connected');
   });
 
   it('is disconnected and removed by Forget', async () => {
@@ -191,7 +191,7 @@ describe('remembered clock', () => {
 
     fixture.deviceStore.getState().forget();
 
-    expect((await relaunch(fixture)).deviceStore.getState().device).toBeNull();
+    expect((await relaunchApp(fixture)).deviceStore.getState().device).toBeNull();
     expect(fixture.clockLink.isConnected()).toBe(false);
   });
 
@@ -199,7 +199,7 @@ describe('remembered clock', () => {
     const fixture = await createClockFixture();
     fixture.keyValueStore.values.set('device', '{"formatVersion":1,"data":{"id":7}}');
 
-    expect((await relaunch(fixture)).deviceStore.getState().device).toBeNull();
+    expect((await relaunchApp(fixture)).deviceStore.getState().device).toBeNull();
   });
 });
 

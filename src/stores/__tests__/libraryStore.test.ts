@@ -13,7 +13,7 @@ const draft = { id: 'new', name: 'Test', segments: [createCountdown(5)] };
 
 async function launchWithSamples() {
   const fixture = await createLibraryFixture(await createStoreWith(createSampleLibrary()));
-  async function relaunch() {
+  async function relaunchApp() {
     await flushPromises();
     return (await createLibraryFixture(fixture.keyValueStore)).getLibrary();
   }
@@ -32,7 +32,7 @@ describe('saving', () => {
 
     getLibrary().saveWorkout({ ...draft, name: ' Test ' });
 
-    expect((await relaunch()).workouts[0]).toMatchObject({ ...draft, favourite: false });
+    expect((await relaunchApp()).workouts[0]).toMatchObject({ ...draft, favourite: false });
   });
 
   it('creates one record when Save is tapped twice', async () => {
@@ -41,7 +41,7 @@ describe('saving', () => {
     const results = [getLibrary().saveWorkout(draft), getLibrary().saveWorkout(draft)];
 
     expect(results).toEqual([null, null]);
-    expect((await relaunch()).workouts).toHaveLength(5);
+    expect((await relaunchApp()).workouts).toHaveLength(5);
   });
 
   it('keeps the star and position of an edited workout', async () => {
@@ -49,7 +49,7 @@ describe('saving', () => {
 
     getLibrary().saveWorkout({ ...draft, id: 'bag-rounds' });
 
-    expect((await relaunch()).workouts[1]).toMatchObject({ name: 'Test', favourite: true });
+    expect((await relaunchApp()).workouts[1]).toMatchObject({ name: 'Test', favourite: true });
   });
 
   it('keeps an edited exercise after a relaunch', async () => {
@@ -58,7 +58,7 @@ describe('saving', () => {
 
     getLibrary().saveExercise(exercise);
 
-    expect((await relaunch()).exercises[1]).toMatchObject(exercise);
+    expect((await relaunchApp()).exercises[1]).toMatchObject(exercise);
   });
 
   it.each([
@@ -76,7 +76,7 @@ describe('saving', () => {
     const { getLibrary, relaunch } = await launchWithSamples();
 
     expect(getLibrary().saveWorkout({ ...draft, ...changes })).toEqual({ name, segments });
-    expect((await relaunch()).workouts).toHaveLength(4);
+    expect((await relaunchApp()).workouts).toHaveLength(4);
   });
 
   it('refuses a duplicate exercise name', async () => {
@@ -97,7 +97,7 @@ describe('item actions', () => {
 
     getLibrary().toggleFavourite('skipping');
 
-    expect((await relaunch()).exercises[1]).toMatchObject({ name: 'Skipping', favourite: true });
+    expect((await relaunchApp()).exercises[1]).toMatchObject({ name: 'Skipping', favourite: true });
   });
 
   it('duplicates a workout without its star and last run', async () => {
@@ -106,7 +106,7 @@ describe('item actions', () => {
 
     getLibrary().duplicateItem('tuesday-judo');
 
-    const [copy] = (await relaunch()).workouts;
+    const [copy] = (await relaunchApp()).workouts;
     expect(copy).toMatchObject({ name: 'Tuesday Judo (2)', favourite: false, lastRunAt: null });
   });
 
@@ -115,7 +115,7 @@ describe('item actions', () => {
 
     getLibrary().deleteItem('skipping');
 
-    const { exercises, workouts } = await relaunch();
+    const { exercises, workouts } = await relaunchApp();
     expect(getNames(exercises)).toEqual(['Burpee Tabata', 'Plank hold']);
     expect(workouts).toEqual(createSampleLibrary().workouts);
   });
@@ -126,7 +126,7 @@ describe('item actions', () => {
     getLibrary().markWorkoutRun('open-mat');
 
     const lastRunAt = new Date(2027, 0, 12, 18, 45).toISOString();
-    expect((await relaunch()).workouts[2]).toMatchObject({ name: 'Open mat', lastRunAt });
+    expect((await relaunchApp()).workouts[2]).toMatchObject({ name: 'Open mat', lastRunAt });
   });
 
   it('does not bring back a deleted workout that is run', async () => {
@@ -135,7 +135,7 @@ describe('item actions', () => {
     getLibrary().deleteItem('open-mat');
     getLibrary().markWorkoutRun('open-mat');
 
-    expect((await relaunch()).workouts).toHaveLength(3);
+    expect((await relaunchApp()).workouts).toHaveLength(3);
   });
 });
 
@@ -146,7 +146,7 @@ describe.each(WORKOUT_TEMPLATES)('the template $name', (template) => {
     getLibrary().addTemplateCopy(template, 'copy');
     getLibrary().addTemplateCopy(template, 'copy');
 
-    const { workouts } = await relaunch();
+    const { workouts } = await relaunchApp();
     expect(workouts.slice(0, -4)).toMatchObject([{ name: template.name }]);
   });
 
