@@ -101,9 +101,9 @@ export function createFakeClockLink(time: SystemTime): FakeClockLink {
       dropLink();
     },
     subscribe(listener) {
-      let cancelTimeout = time.startTimeout(refresh, DISPLAY_REFRESH_MS);
-      function refresh(): void {
-        cancelTimeout = time.startTimeout(refresh, DISPLAY_REFRESH_MS);
+      let cancelTimeout = time.startTimeout(refreshDisplay, DISPLAY_REFRESH_MS);
+      function refreshDisplay(): void {
+        cancelTimeout = time.startTimeout(refreshDisplay, DISPLAY_REFRESH_MS);
         listener();
       }
       return () => cancelTimeout();

@@ -5,8 +5,8 @@ import { enterDigits, openApp, skipTime, startMode, tapControl } from '../suppor
 
 import type { Tour } from './tour';
 
-const LEFT_NAME = 'Maximiliana Wolfeschlegelsteinhausen (A)';
-const RIGHT_NAME = 'Bartholomew Featherstonehaugh-Cholmondel';
+const LEFT_NAME = 'Northside Martial Arts Academy, seniors';
+const RIGHT_NAME = 'Riverside University Judo Club, 2nd team';
 
 async function openScoreboard(page: Page, ruleSetName: string, records = {}): Promise<void> {
   await openApp(page, records);

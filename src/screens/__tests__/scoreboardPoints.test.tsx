@@ -98,9 +98,9 @@ describe('renaming a side', () => {
   }
 
   it('renames its buttons too', async () => {
-    await renameRed(' Mika ');
+    await renameRed(' North club ');
 
-    expect(getControl('Add point to Mika')).toBeOnTheScreen();
+    expect(getControl('Add point to North club')).toBeOnTheScreen();
   });
 
   it.each([

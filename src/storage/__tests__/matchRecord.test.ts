@@ -27,7 +27,7 @@ async function relaunchApp(fixture: MatchFixture, gapMs = 0): Promise<MatchFixtu
 describe('the stored match', () => {
   it('survives a relaunch with everything that Undo can take back', async () => {
     const fixture = await createMatchFixture('karate');
-    fixture.actions.renameSide('left', 'Mika');
+    fixture.actions.renameSide('left', 'North club');
     fixture.actions.addScore('left', 'ippon');
     fixture.actions.setSenshu(null);
     fixture.actions.swapSides();

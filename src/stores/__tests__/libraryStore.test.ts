@@ -17,7 +17,7 @@ async function launchWithSamples() {
     await flushPromises();
     return (await createLibraryFixture(fixture.keyValueStore)).getLibrary();
   }
-  return { ...fixture, relaunch };
+  return { ...fixture, relaunchApp };
 }
 
 describe('saving', () => {
@@ -28,7 +28,7 @@ describe('saving', () => {
   });
 
   it('keeps a new workout first, with a trimmed name, after a relaunch', async () => {
-    const { getLibrary, relaunch } = await launchWithSamples();
+    const { getLibrary, relaunchApp } = await launchWithSamples();
 
     getLibrary().saveWorkout({ ...draft, name: ' Test ' });
 
@@ -36,7 +36,7 @@ describe('saving', () => {
   });
 
   it('creates one record when Save is tapped twice', async () => {
-    const { getLibrary, relaunch } = await launchWithSamples();
+    const { getLibrary, relaunchApp } = await launchWithSamples();
 
     const results = [getLibrary().saveWorkout(draft), getLibrary().saveWorkout(draft)];
 
@@ -45,7 +45,7 @@ describe('saving', () => {
   });
 
   it('keeps the star and position of an edited workout', async () => {
-    const { getLibrary, relaunch } = await launchWithSamples();
+    const { getLibrary, relaunchApp } = await launchWithSamples();
 
     getLibrary().saveWorkout({ ...draft, id: 'bag-rounds' });
 
@@ -53,7 +53,7 @@ describe('saving', () => {
   });
 
   it('keeps an edited exercise after a relaunch', async () => {
-    const { getLibrary, relaunch } = await launchWithSamples();
+    const { getLibrary, relaunchApp } = await launchWithSamples();
     const exercise = { id: 'skipping', name: 'Rope', segment: createCountdown(90) };
 
     getLibrary().saveExercise(exercise);
@@ -73,7 +73,7 @@ describe('saving', () => {
       'The work time of segment 1 must be from 0:01 to 99:59.',
     ],
   ])('refuses invalid draft %# and names the cause', async (changes, name, segments) => {
-    const { getLibrary, relaunch } = await launchWithSamples();
+    const { getLibrary, relaunchApp } = await launchWithSamples();
 
     expect(getLibrary().saveWorkout({ ...draft, ...changes })).toEqual({ name, segments });
     expect((await relaunchApp()).workouts).toHaveLength(4);
@@ -93,7 +93,7 @@ describe('saving', () => {
 
 describe('item actions', () => {
   it('stars an exercise', async () => {
-    const { getLibrary, relaunch } = await launchWithSamples();
+    const { getLibrary, relaunchApp } = await launchWithSamples();
 
     getLibrary().toggleFavourite('skipping');
 
@@ -101,7 +101,7 @@ describe('item actions', () => {
   });
 
   it('duplicates a workout without its star and last run', async () => {
-    const { getLibrary, relaunch } = await launchWithSamples();
+    const { getLibrary, relaunchApp } = await launchWithSamples();
     getLibrary().markWorkoutRun('tuesday-judo');
 
     getLibrary().duplicateItem('tuesday-judo');
@@ -111,7 +111,7 @@ describe('item actions', () => {
   });
 
   it('deletes an exercise and not the workout that copied it', async () => {
-    const { getLibrary, relaunch } = await launchWithSamples();
+    const { getLibrary, relaunchApp } = await launchWithSamples();
 
     getLibrary().deleteItem('skipping');
 
@@ -121,7 +121,7 @@ describe('item actions', () => {
   });
 
   it('records a run without moving the workout', async () => {
-    const { getLibrary, relaunch } = await launchWithSamples();
+    const { getLibrary, relaunchApp } = await launchWithSamples();
 
     getLibrary().markWorkoutRun('open-mat');
 
@@ -130,7 +130,7 @@ describe('item actions', () => {
   });
 
   it('does not bring back a deleted workout that is run', async () => {
-    const { getLibrary, relaunch } = await launchWithSamples();
+    const { getLibrary, relaunchApp } = await launchWithSamples();
 
     getLibrary().deleteItem('open-mat');
     getLibrary().markWorkoutRun('open-mat');
@@ -141,7 +141,7 @@ describe('item actions', () => {
 
 describe.each(WORKOUT_TEMPLATES)('the template $name', (template) => {
   it('is added once by a double tap and opens after a relaunch', async () => {
-    const { getLibrary, relaunch } = await launchWithSamples();
+    const { getLibrary, relaunchApp } = await launchWithSamples();
 
     getLibrary().addTemplateCopy(template, 'copy');
     getLibrary().addTemplateCopy(template, 'copy');

@@ -13,9 +13,9 @@ describe('scoring', () => {
   it('trims a name', async () => {
     const { actions, getBoard } = await createMatchFixture('points');
 
-    actions.renameSide('left', '  Mika ');
+    actions.renameSide('left', '  North club ');
 
-    expect(getBoard().left.name).toBe('Mika');
+    expect(getBoard().left.name).toBe('North club');
   });
 
   it('stops the timer and names the winner at a second waza-ari', async () => {
@@ -95,12 +95,12 @@ describe('Reset scores', () => {
 describe('New match', () => {
   it('resets the scores and the timer, and keeps the names', async () => {
     const { actions, getBoard, getTimer } = await startMatchFixture('judo', 30_000);
-    actions.renameSide('left', 'Mika');
+    actions.renameSide('left', 'North club');
     actions.addScore('left', 'yuko');
 
     actions.startNewMatch();
 
-    expect(getBoard().left).toMatchObject({ name: 'Mika', score: 0 });
+    expect(getBoard().left).toMatchObject({ name: 'North club', score: 0 });
     expect(getTimer()).toMatchObject({ status: 'idle', displaySec: 240 });
   });
 

@@ -10,7 +10,7 @@ import { getBoard } from '../board';
 import type { MatchEvent, RuleSet } from '../match';
 import { createMatch, undoEvent } from '../transitions';
 
-const RENAME_LEFT: MatchEvent = { type: 'rename', side: 'left', name: 'Mika' };
+const RENAME_LEFT: MatchEvent = { type: 'rename', side: 'left', name: 'North club' };
 
 describe('the sides', () => {
   it.each([
@@ -27,7 +27,7 @@ describe('the sides', () => {
   it('keep only the names that the user entered when the rule set changes', () => {
     const { left, right } = getBoard(createMatch('karate', playMatch('judo', RENAME_LEFT)));
 
-    expect([left.name, right.name]).toEqual(['Mika', 'Ao']);
+    expect([left.name, right.name]).toEqual(['North club', 'Ao']);
   });
 
   it.each(['', 'x'.repeat(41)])('refuse the name "%s"', (name) => {
@@ -43,39 +43,55 @@ describe('the sides', () => {
 
     expect(getBoard(match)).toMatchObject({
       left: { name: 'Blue', color: 'blue', score: 0, penaltyCount: 0 },
-      right: { name: 'Mika', color: 'red', score: 2, penaltyCount: 1 },
+      right: { name: 'North club', color: 'red', score: 2, penaltyCount: 1 },
     });
   });
 
   it('keep their names when the scores are reset', () => {
     const match = playMatch('points', RENAME_LEFT, scoreLeft('point'), { type: 'reset' });
 
-    expect(getBoard(match).left).toMatchObject({ name: 'Mika', score: 0 });
+    expect(getBoard(match).left).toMatchObject({ name: 'North club', score: 0 });
   });
 
   it.each([
     [
       'points',
       [
-        'Add point to Mika',
-        'Remove point from Mika',
-        'Add penalty to Mika',
-        'Remove penalty from Mika',
+        'Add point to North club',
+        'Remove point from North club',
+        'Add penalty to North club',
+        'Remove penalty from North club',
       ],
     ],
-    ['judo', ['Ippon for Mika', 'Waza-ari for Mika', 'Yuko for Mika', 'Shido for Mika']],
+    [
+      'judo',
+      [
+        'Ippon for North club',
+        'Waza-ari for North club',
+        'Yuko for North club',
+        'Shido for North club',
+      ],
+    ],
     [
       'bjj',
       [
-        '+2 for Mika',
-        '+3 for Mika',
-        '+4 for Mika',
-        'Advantage for Mika',
-        'Penalty for Mika',
-        'Submission for Mika',
+        '+2 for North club',
+        '+3 for North club',
+        '+4 for North club',
+        'Advantage for North club',
+        'Penalty for North club',
+        'Submission for North club',
       ],
     ],
-    ['karate', ['Yuko for Mika', 'Waza-ari for Mika', 'Ippon for Mika', 'Warning for Mika']],
+    [
+      'karate',
+      [
+        'Yuko for North club',
+        'Waza-ari for North club',
+        'Ippon for North club',
+        'Warning for North club',
+      ],
+    ],
   ] as const)('have %s buttons that name their action and their side', (ruleSet, expected) => {
     const { buttons } = getBoard(playMatch(ruleSet, RENAME_LEFT)).left;
 
@@ -132,7 +148,7 @@ describe('Undo', () => {
     ['senshu for Ao', 'karate', [{ type: 'senshu', side: 'right' }]],
     ['removed senshu', 'karate', [...scoreLeft('yuko'), { type: 'senshu', side: null }]],
     ['win for Red', 'points', [{ type: 'declareWinner', side: 'left' }]],
-    ['name change to Mika', 'points', [RENAME_LEFT]],
+    ['name change to North club', 'points', [RENAME_LEFT]],
     ['side swap', 'points', [{ type: 'swap' }]],
     ['score reset', 'points', [...scoreLeft('point'), { type: 'reset' }]],
   ])('names what it takes back: %s', (expected, ruleSet, events) => {
