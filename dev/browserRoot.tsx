@@ -6,8 +6,8 @@ import { systemTime } from '../src/services/systemTime';
 
 import { ignoreBlockedAudio } from './browserAudio';
 import { browserFileExchange } from './browserFileExchange';
-import { preventHiddenOverflowScroll } from './browserScroll';
 import { defineMissingApis } from './browserMissingApis';
+import { preventHiddenOverflowScroll } from './browserScroll';
 import { reportAppSizeAsViewport } from './browserWindow';
 import { createFakeClockLink } from './fakeClock/fakeClockLink';
 import { createFakeNotifications } from './fakes/fakeNotifications';

@@ -14,8 +14,8 @@ import { NameSheet } from '../../ui/NameSheet';
 import { useShowOverlay } from '../../ui/overlays';
 import { PressableRow } from '../../ui/Row';
 import { Section } from '../../ui/Section';
-import { TouchGuard } from '../../ui/TouchGuard';
 import { Text } from '../../ui/Text';
+import { TouchGuard } from '../../ui/TouchGuard';
 
 interface StationListProps {
   segment: Segment;
