@@ -25,7 +25,6 @@ export default defineConfig({
   webServer: {
     command: `npm run dev -- --port ${port}`,
     url: `http://localhost:${port}`,
-    env: { EXPO_UNSTABLE_HEADLESS: '1' },
     reuseExistingServer: !process.env.CI,
     timeout: 180_000,
   },

@@ -1,5 +1,6 @@
 /** Drives the whole rendered app on a fake phone, the way that a user does. */
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
 import { Dimensions } from 'react-native';
 
 import { App } from '../App';
@@ -25,8 +26,16 @@ export async function flushUpdates(): Promise<void> {
   });
 }
 
-export async function launchApp(phone = createFakePhone()): Promise<FakePhone> {
-  render(<App services={startProcess(phone)} />);
+/** Calls `onCommit` for each React commit. */
+export async function launchApp(
+  phone = createFakePhone(),
+  onCommit = () => {},
+): Promise<FakePhone> {
+  render(
+    <Profiler id="app" onRender={onCommit}>
+      <App services={startProcess(phone)} />
+    </Profiler>,
+  );
   await flushUpdates();
   await flushUpdates();
   return phone;

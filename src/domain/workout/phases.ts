@@ -55,7 +55,7 @@ export function getPhaseCount(segment: Segment): number {
 /**
  * The one definition of a segment's phases: prep, then sets of rounds, with a rest between two
  * rounds and between two sets. It is computed in constant time, because 99 sets of 99 rounds have
- * 19,602 phases and a workout has any number of segments.
+ * 19,602 phases and a workout has no segment limit.
  */
 export function getPhase(segment: Segment, phaseIndex: number): Phase {
   const timing = getSegmentTiming(segment);

@@ -1,16 +1,15 @@
-import { render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
-import { App } from '../../../App';
 import {
   advanceTime,
-  flushUpdates,
   killApp,
+  launchApp,
   readText,
   startMode,
   tapControl,
 } from '../../../test-support/app';
-import { startProcess, type FakePhone } from '../../../test-support/fakePhone';
+import { type FakePhone } from '../../../test-support/fakePhone';
 import { launchConnectedApp } from '../../../test-support/ledClock';
 
 /** Starts a 1:00 countdown and returns to Home. */
@@ -25,12 +24,7 @@ async function launchProfiledApp() {
   const phone = await launchConnectedApp();
   await killApp(phone);
   const onCommit = jest.fn();
-  render(
-    <Profiler id="app" onRender={onCommit}>
-      <App services={startProcess(phone)} />
-    </Profiler>,
-  );
-  await flushUpdates();
+  await launchApp(phone, onCommit);
   await advanceTime(phone, 1000);
   await tapControl('Device', 'tab');
   return { phone, onCommit };

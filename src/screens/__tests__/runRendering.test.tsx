@@ -1,21 +1,14 @@
 import { render } from '@testing-library/react-native';
-import { Profiler } from 'react';
 
-import { App } from '../../../App';
-import { advanceTime, flushUpdates, launchApp, startMode } from '../../../test-support/app';
-import { createFakePhone, startProcess } from '../../../test-support/fakePhone';
+import { advanceTime, launchApp, startMode } from '../../../test-support/app';
+import { createFakePhone } from '../../../test-support/fakePhone';
 import * as iconModule from '../../ui/Icon';
 import * as textModule from '../../ui/Text';
 
 it('commits once, and runs one JS timer callback, in each second', async () => {
   const phone = createFakePhone();
   const onCommit = jest.fn();
-  render(
-    <Profiler id="app" onRender={onCommit}>
-      <App services={startProcess(phone)} />
-    </Profiler>,
-  );
-  await flushUpdates();
+  await launchApp(phone, onCommit);
   await startMode('Tabata');
   onCommit.mockClear();
   phone.time.jsCallbackCount = 0;

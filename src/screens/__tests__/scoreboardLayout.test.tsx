@@ -1,16 +1,14 @@
-import { render, screen } from '@testing-library/react-native';
-import { Profiler } from 'react';
+import { screen } from '@testing-library/react-native';
 
-import { App } from '../../../App';
 import {
   advanceTime,
-  flushUpdates,
   getControl,
+  launchApp,
   readText,
   setWindowSize,
   tapControl,
 } from '../../../test-support/app';
-import { createFakePhone, startProcess } from '../../../test-support/fakePhone';
+import { createFakePhone } from '../../../test-support/fakePhone';
 import {
   openConnectedScoreboard,
   openScoreboard,
@@ -95,13 +93,7 @@ describe('a tick', () => {
   it('commits once a second', async () => {
     const phone = createFakePhone();
     const onCommit = jest.fn();
-    render(
-      <Profiler id="app" onRender={onCommit}>
-        <App services={startProcess(phone)} />
-      </Profiler>,
-    );
-    await flushUpdates();
-    await flushUpdates();
+    await launchApp(phone, onCommit);
     await tapControl('Scoreboard');
     await tapControl('Judo', 'tab');
     await tapControl('Start');
