@@ -1,5 +1,3 @@
-import { render } from '@testing-library/react-native';
-
 import { advanceTime, launchApp, startMode } from '../../../test-support/app';
 import { createFakePhone } from '../../../test-support/fakePhone';
 import * as iconModule from '../../ui/Icon';
