@@ -1,11 +1,12 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { RULES } from '../../domain/match/ruleSets';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useWindowLayout } from '../../ui/useWindowLayout';
 import { useMatchStore } from '../app/appContext';
 
@@ -29,11 +30,8 @@ export function ResultBar(): ReactElement | null {
       reason: board.result?.reason ?? RULES[match.ruleSet].decisionName,
     };
   });
-  const announcement = isShown && `${name ? `${name} wins` : 'Level at time'}, ${reason}`;
-
-  useEffect(() => {
-    if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+  const announcement = isShown ? `${name ? `${name} wins` : 'Level at time'}, ${reason}` : null;
+  useAnnouncement(announcement);
 
   if (!announcement) return null;
   const { fill, onFill } = color ? SIDE_COLORS[color] : DECISION_COLORS;
